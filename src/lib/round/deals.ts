@@ -1,7 +1,7 @@
 import { err, ok, type Result } from "neverthrow";
 import type { Game } from "../schema/game";
 import type { Round } from "../schema/round";
-import { getActivePlayerIds, getSeatIds } from "../scoring/seating";
+import { getActivePlayerIds, getGamePlayerIds, getSeatIds } from "../scoring/seating";
 import type { Deal } from "../scoring/types";
 import type { RoundError } from "./types";
 
@@ -25,10 +25,11 @@ export function getNextDeal(round: Round): Result<Deal, RoundError> {
 
 /** Returns the deal in which `game` was played, regardless of who is active now. */
 export function getGameDeal(round: Round, game: Game): Deal {
+  const playerIds = getGamePlayerIds(game);
   return {
     dealerId: game.dealerId,
     seatIds: game.seatIds,
-    activePlayerIds: game.seatOrder ?? round.seatOrder.filter((id) => id in game.scoreDelta),
+    activePlayerIds: game.seatOrder ?? round.seatOrder.filter((id) => playerIds.includes(id)),
     bock: game.bock ?? false,
     ramschRound: game.ramschRound ?? false,
   };

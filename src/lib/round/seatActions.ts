@@ -2,7 +2,7 @@ import { err, ok } from "neverthrow";
 import type { Game } from "../schema/game";
 import type { Player } from "../schema/player";
 import type { Round } from "../schema/round";
-import { getActivePlayerIds, MIN_ACTIVE_PLAYER_COUNT } from "../scoring/seating";
+import { getActivePlayerIds, getGamePlayerIds, MIN_ACTIVE_PLAYER_COUNT } from "../scoring/seating";
 import { computeStandings, getHighestTotal } from "../scoring/standings";
 import { getGameDeal } from "./deals";
 import { normalizeRound } from "./normalizeRound";
@@ -56,7 +56,7 @@ function omitKey<Value>(record: Record<string, Value>, omittedKey: string): Reco
 
 /** Removes a player who has been active in no game. */
 export function removePlayer(round: Round, playerId: string): RoundResult {
-  if (round.games.some(({ scoreDelta }) => playerId in scoreDelta)) {
+  if (round.games.some((game) => getGamePlayerIds(game).includes(playerId))) {
     return err({ code: "playerHasGames", playerId });
   }
   if (round.seatOrder.length <= MIN_ACTIVE_PLAYER_COUNT) return err({ code: "tooFewPlayers" });

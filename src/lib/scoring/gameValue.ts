@@ -62,9 +62,9 @@ export function isOverbid(declaration: Declaration): boolean {
   return computeGameValue(declaration, false).overbidMultiplier !== null;
 }
 
-/** A lost game counts double. */
+/** A lost game counts double. The `value` 0 of a passed deal stays 0, not −0. */
 export function getSignedValue(value: number, won: boolean): number {
-  return won ? value : -2 * value;
+  return won || value === 0 ? value : -2 * value;
 }
 
 function listGameValues(type: DeclaredGameType): number[] {

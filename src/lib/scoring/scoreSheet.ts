@@ -5,6 +5,7 @@ import {
   getOpponentBonus,
   SEEGER_FABIAN_DECLARER_BONUS,
 } from "./countingMethods";
+import { getGamePlayerIds } from "./seating";
 import { isDealRepeated } from "./specialRounds";
 import { computeStandings, type Standing } from "./standings";
 
@@ -44,7 +45,7 @@ function getGamePoints(round: Round, game: Game, playerId: string): number {
 function getUniformOpponentBonus(round: Round): number | null {
   const bonuses = round.games
     .filter((game) => game.kind === "normal" && !game.won)
-    .map((game) => getOpponentBonus(round, Object.keys(game.scoreDelta).length));
+    .map((game) => getOpponentBonus(round, getGamePlayerIds(game).length));
   const [bonus = getOpponentBonus(round, round.seatOrder.length)] = bonuses;
   return bonuses.every((other) => other === bonus) ? bonus : null;
 }
@@ -60,7 +61,7 @@ function buildRows(round: Round): { rows: SheetRow[]; gamePoints: Record<string,
       return gamePoints[playerId];
     });
     if (!isDealRepeated(game)) rotationDealCount += 1;
-    const endsRotation = rotationDealCount >= Object.keys(game.scoreDelta).length;
+    const endsRotation = rotationDealCount >= getGamePlayerIds(game).length;
     if (endsRotation) rotationDealCount = 0;
     return { game, runningScores, endsRotation };
   });

@@ -1,4 +1,4 @@
-import type { SeatIds } from "../schema/game";
+import type { Game, SeatIds } from "../schema/game";
 import type { Round } from "../schema/round";
 
 export const MIN_ACTIVE_PLAYER_COUNT = 3;
@@ -7,6 +7,11 @@ type Seating = Pick<Round, "seatOrder" | "inactive">;
 
 export function getActivePlayerIds({ seatOrder, inactive }: Seating): string[] {
   return seatOrder.filter((playerId) => !inactive.includes(playerId));
+}
+
+/** Returns the players who were active in `game`, unordered. An imported `scoreDelta` may omit zeros. */
+export function getGamePlayerIds({ scoreDelta, seatIds, dealerId }: Game): string[] {
+  return [...new Set([...Object.keys(scoreDelta), ...seatIds, dealerId])];
 }
 
 /** Returns `playerIds` clockwise from the seat after `lastId`, ending with `lastId`. */

@@ -1,4 +1,5 @@
 import type { Round } from "../schema/round";
+import { getGamePlayerIds } from "./seating";
 import { computeStandings, getScoreDirection, type Standing } from "./standings";
 
 export interface SettlementEntry {
@@ -41,12 +42,13 @@ function roundHalfAwayFromZero({ numerator, denominator }: Fraction): number {
 /** Sums `delta − mean delta` over the games in which the player was active. */
 function sumAttendedDifferences(round: Round, playerId: string): Fraction {
   const numeratorByPlayerCount = new Map<number, number>();
-  for (const { scoreDelta } of round.games) {
-    const delta = scoreDelta[playerId];
-    if (delta === undefined) continue;
-    const deltas = Object.values(scoreDelta);
-    const previous = numeratorByPlayerCount.get(deltas.length) ?? 0;
-    numeratorByPlayerCount.set(deltas.length, previous + deltas.length * delta - sumValues(deltas));
+  for (const game of round.games) {
+    const playerIds = getGamePlayerIds(game);
+    if (!playerIds.includes(playerId)) continue;
+    const delta = game.scoreDelta[playerId] ?? 0;
+    const numerator = playerIds.length * delta - sumValues(Object.values(game.scoreDelta));
+    const previous = numeratorByPlayerCount.get(playerIds.length) ?? 0;
+    numeratorByPlayerCount.set(playerIds.length, previous + numerator);
   }
   return [...numeratorByPlayerCount].reduce<Fraction>(
     (sum, [playerCount, numerator]) => ({

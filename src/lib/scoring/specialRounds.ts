@@ -1,5 +1,6 @@
 import type { Game, SpecialRoundKind } from "../schema/game";
 import type { BockTrigger, HouseRules, QueueEntry } from "../schema/round";
+import { getGamePlayerIds } from "./seating";
 
 type QueueChange = Pick<Game, "consumedDeal" | "appendedQueueIds">;
 
@@ -49,7 +50,7 @@ export function advanceQueue(
   const appended = getTriggeredRounds(game, rules).map((kind) => ({
     id: `${game.id}:${kind}`,
     kind,
-    remainingDealCount: Object.keys(game.scoreDelta).length,
+    remainingDealCount: getGamePlayerIds(game).length,
   }));
   return {
     queue: [...addDeals(queue, consumed?.id, -1), ...appended],
@@ -60,7 +61,7 @@ export function advanceQueue(
   };
 }
 
-/** Reverses only what the game changed. Entries queued or cancelled by hand stay as they are. */
+/** Removes the entries that the game appended and restores its one deal, even of a cancelled entry. */
 export function revertQueue(queue: QueueEntry[], change: QueueChange): QueueEntry[] {
   const { consumedDeal, appendedQueueIds = [] } = change;
   const remaining = queue.filter(({ id }) => !appendedQueueIds.includes(id));
