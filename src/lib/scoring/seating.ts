@@ -9,7 +9,7 @@ export function getActivePlayerIds({ seatOrder, inactive }: Seating): string[] {
   return seatOrder.filter((playerId) => !inactive.includes(playerId));
 }
 
-/** Returns the players who were active in `game`, unordered. An imported `scoreDelta` may omit zeros. */
+/** Returns the active players of `game`, unordered: its `scoreDelta` keys, seats and dealer. */
 export function getGamePlayerIds({ scoreDelta, seatIds, dealerId }: Game): string[] {
   return [...new Set([...Object.keys(scoreDelta), ...seatIds, dealerId])];
 }
