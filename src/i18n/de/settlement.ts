@@ -1,0 +1,4 @@
+import type { settlement as english } from "../en/settlement";
+import type { Translated } from "../types";
+
+export const settlement: Translated<typeof english> = {};

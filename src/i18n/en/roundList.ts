@@ -1,0 +1,13 @@
+export const roundList = {
+  newRound: "New round",
+  emptyTitle: "No rounds yet",
+  emptyMessage: "Deal the cards. Wenzel does the arithmetic and keeps the sheet.",
+  importFile: "Import a round file",
+  jackLetter: "J",
+  status: { open: "Open", finished: "Finished" },
+  actions: "Actions for {{title}}",
+  deleteRound: "Delete round",
+  deleteTitle: "Delete “{{title}}”?",
+  deleteMessage: "The round and its games are removed from this phone. This cannot be undone.",
+  notDeleted: "Not deleted: storage error",
+} as const;

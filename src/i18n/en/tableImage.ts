@@ -1,0 +1,1 @@
+export const tableImage = {} as const;

@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+import { Row } from "./Row";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+import { hideToast, type ToastContent } from "./toast";
+
+interface ToastViewProps {
+  content: ToastContent;
+}
+
+export function ToastView({ content }: ToastViewProps) {
+  const { t } = useTranslation();
+  const { message, icon = "information-circle-outline", action } = content;
+  return (
+    <Row testID="toast" gap={0} style={styles.toast}>
+      <Icon name={icon} size={22} color="onInverseSurface" />
+      <Text size="footnote" color="onInverseSurface" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        >
+          <Text size="footnote" weight="bold" color="inversePrimary" align="center">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+      <IconButton
+        icon="close"
+        size={18}
+        color="onInverseSurface"
+        label={t("common.dismiss")}
+        onPress={hideToast}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  toast: {
+    alignSelf: "stretch",
+    minHeight: 52,
+    marginHorizontal: theme.space(4),
+    paddingLeft: theme.space(3.5),
+    borderRadius: theme.radius.button,
+    backgroundColor: theme.colors.inverseSurface,
+    boxShadow: "0 4px 16px rgba(0, 0, 0, 0.3)",
+  },
+  message: { flex: 1, paddingLeft: theme.space(3), paddingVertical: theme.space(2.5) },
+  action: {
+    minHeight: theme.minTouchSize,
+    minWidth: theme.minTouchSize,
+    maxWidth: "45%",
+    justifyContent: "center",
+    paddingLeft: theme.space(3),
+  },
+}));
