@@ -13,7 +13,7 @@ export function describeImportError(error: ImportError): string {
     case "notUtf8":
       return "The file is not valid UTF-8. Save it with the encoding UTF-8.";
     case "notJson":
-      return `The file is not valid JSON. ${error.reason}`;
+      return `The file is not valid JSON. ${error.reason.replace(/\s+/g, " ")}`;
     case "unknownFormat":
       return `format is ${error.value ?? "missing"}. Expected "${EXPORT_FORMAT}".`;
     case "fieldMissing":
