@@ -1,0 +1,12 @@
+import { createElement } from "./createElement";
+
+/** Opens the file chooser for the MIME types in `accept`. Resolves to null if the user cancels. */
+export function chooseFile(accept: string): Promise<File | null> {
+  const input = createElement("input", { type: "file", accept, hidden: true });
+  document.body.append(input);
+  return new Promise<File | null>((resolve) => {
+    input.addEventListener("change", () => resolve(input.files?.[0] ?? null));
+    input.addEventListener("cancel", () => resolve(null));
+    input.click();
+  }).finally(() => input.remove());
+}

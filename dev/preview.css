@@ -1,0 +1,34 @@
+:root {
+  color-scheme: light dark;
+}
+
+:root[data-theme="light"] {
+  color-scheme: light;
+}
+
+:root[data-theme="dark"] {
+  color-scheme: dark;
+}
+
+/* A phone draws no focus ring around a text field, and its scrollbars take no space. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* A desktop window shows the app at a phone's width. `contain` keeps fixed overlays inside it. */
+@media (min-width: 600px) {
+  html {
+    background: light-dark(#d9d6cd, #000);
+  }
+
+  body {
+    max-width: 430px;
+    margin: 0 auto;
+    contain: strict;
+  }
+}
