@@ -1,11 +1,17 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type PressableProps, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-interface ListRowProps {
+/** These apply only to a row with `onPress`. */
+type SecondaryActionProps = Pick<
+  PressableProps,
+  "onLongPress" | "accessibilityActions" | "onAccessibilityAction"
+>;
+
+interface ListRowProps extends SecondaryActionProps {
   title: string;
   /** Sets the title in the emphasized, single-line style of a name. */
   isName?: boolean;
@@ -20,7 +26,8 @@ interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, isName, subtitle, icon, leading, value, trailing, onPress } = props;
+  const { title, isName, subtitle, icon, leading, value, trailing, onPress, ...actionProps } =
+    props;
   const content = (
     <>
       {icon && <Icon name={icon} size={22} color="primary" />}
@@ -46,6 +53,7 @@ export function ListRow(props: ListRowProps) {
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
+      {...actionProps}
       aria-label={[title, subtitle, value].filter(Boolean).join(", ")}
       onPress={onPress}
       style={styles.row}
