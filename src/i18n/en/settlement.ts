@@ -1,1 +1,31 @@
-export const settlement = {} as const;
+export const settlement = {
+  title: "Settlement",
+  rate: "{{rate}} per point",
+  headings: {
+    average: "Average {{average}}",
+    pairwise: "Score and difference to all others",
+    gamesAttended: "Score and difference in games attended",
+  },
+  points_one: "{{total}} point",
+  points_other: "{{total}} points",
+  penalty_one: "{{total}} penalty point",
+  penalty_other: "{{total}} penalty points",
+  directions: { receives: "receives", owes: "owes", even: "even" },
+  payments: "Who pays whom",
+  payment: "{{payer}} pays {{payee}} {{amount}}",
+  noPayments: {
+    noGames: "No games yet, so nobody owes anything.",
+    zeroRate: "This round is not played for money.",
+    level: "All level. Nobody owes anything.",
+  },
+  setRate: "Set a rate",
+  modeLabel: "Settle by",
+  modes: { average: "Average", pairwise: "Pairwise", gamesAttended: "Games attended" },
+  modeDescriptions: {
+    average: "Everyone settles their difference from the average.",
+    pairwise: "Everyone settles their difference with every other player.",
+    gamesAttended: "Nobody pays for games they missed.",
+  },
+  share: "Share",
+  limitReached: "The {{method}} limit is reached. To play on, undo or correct a game.",
+} as const;

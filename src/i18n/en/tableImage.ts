@@ -1,1 +1,23 @@
-export const tableImage = {} as const;
+export const tableImage = {
+  choosePage: "Which page?",
+  choosePageMessage: "One image holds {{gameCount}} games.",
+  page: "Page {{pageNumber}} of {{pageCount}}",
+  gameRange_one: "Game {{first}}",
+  gameRange_other: "Games {{first}} to {{last}}",
+  failed: "The image could not be created. Please try again.",
+  columns: {
+    baseValue: "Base value",
+    with: "With",
+    without: "Without",
+    overbid: "Overbid at",
+    noTrick: "No trick",
+    pushCount: "Pushes",
+    won: "Won",
+    lost: "Lost",
+  },
+  broughtForward: "Brought forward",
+  carriedForward: "Carried forward",
+  declarer: "Declarer",
+  dealer: "Dealer",
+  credit: "Wenzel · Skat score pad",
+} as const;
