@@ -4,7 +4,7 @@ import type { Game } from "@/lib/schema/game";
 import { isNullGame, isOverbid, isTrumpGame } from "@/lib/scoring/gameValue";
 import { LEVELS, resolveModifiers } from "@/lib/scoring/modifiers";
 import type { Modifier } from "@/lib/scoring/types";
-import { formatScore } from "./formatScore";
+import { formatScore, formatSignedScore } from "./formatScore";
 import { formatNameList, type GetPlayerName } from "./roundText";
 
 /** Returns Hand and the highest other level, then Contra or Re, then overbid. */
@@ -52,4 +52,18 @@ export function formatGameResult(t: TFunction, game: Game, getName: GetPlayerNam
   return signedValue > 0
     ? t("skat.results.won", { name: names, ...values })
     : t("skat.results.lost", { names, count: playerIds.length, ...values });
+}
+
+/** The pieces of a row: "#7", "Anna:", "Grand Hand schneider", "+120", "(dealer Ben)". */
+export function getGameNotation(t: TFunction, game: Game, getName: GetPlayerName) {
+  const { playerIds, signedValue } = getGameOutcome(game);
+  const pieces = {
+    number: `#${game.index + 1}`,
+    players: playerIds.length > 0 ? `${formatNameList(t, playerIds.map(getName))}: ` : "",
+    name: formatGameName(t, game),
+    value: formatSignedScore(signedValue),
+    dealer: t("skat.notation.dealer", { name: getName(game.dealerId) }),
+  };
+  const { number, players, name, value, dealer } = pieces;
+  return { ...pieces, text: `${number} ${players}${name} ${value} ${dealer}` };
 }

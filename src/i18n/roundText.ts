@@ -47,3 +47,15 @@ export function formatRoundResult(
   if (hasBeerBuyers(summary)) return t("skat.results.buysBeer", values);
   return t(summary.status === "finished" ? "skat.results.wonRound" : "skat.results.leads", values);
 }
+
+const SHORT_NAME_LENGTH = 14;
+
+/** Truncates a name for a line that must keep the score after it visible. */
+export function shortenName(name: string): string {
+  const characters = [...name];
+  if (characters.length <= SHORT_NAME_LENGTH) return name;
+  return `${characters
+    .slice(0, SHORT_NAME_LENGTH - 1)
+    .join("")
+    .trimEnd()}…`;
+}

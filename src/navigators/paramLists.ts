@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { EntryTarget } from "@/lib/entry/entryTarget";
 import type { ImportSource } from "@/lib/import-export/importSource";
 import type { RoundTemplate } from "@/lib/round/roundTemplate";
 import type { Round } from "@/lib/schema/round";
@@ -28,12 +29,6 @@ export type NewRoundParamList = {
   Setup: undefined;
   SetupHouseRules: undefined;
 };
-
-/** The row that Game entry writes. A new game without `declarerId` opens on Ramsch. */
-export type EntryTarget =
-  | { mode: "record"; declarerId?: string }
-  | { mode: "edit"; gameId: string }
-  | { mode: "insert"; beforeGameId: string; dealerId: string };
 
 export type RoundParamList = {
   Scores: undefined;

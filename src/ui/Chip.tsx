@@ -12,6 +12,7 @@ interface ChipProps {
   /** A selected checkbox shows a check mark. */
   role?: "radio" | "checkbox" | "button";
   isSelected?: boolean;
+  isDisabled?: boolean;
   size?: "footnote" | "body" | "headline";
   maxLineCount?: number;
   leading?: ReactNode;
@@ -24,6 +25,7 @@ export function Chip({
   accessibilityLabel = label,
   role = "radio",
   isSelected = false,
+  isDisabled = false,
   size = "footnote",
   maxLineCount,
   leading,
@@ -35,8 +37,9 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === "button" ? undefined : isSelected}
+      disabled={isDisabled}
       onPress={onPress}
-      style={[styles.chip(isSelected), style]}
+      style={[styles.chip(isSelected), isDisabled && !isSelected && styles.disabled, style]}
     >
       {leading}
       {role === "checkbox" && isSelected && <Icon name="checkmark" size={15} color="onPrimary" />}
@@ -68,5 +71,6 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: isSelected ? theme.colors.primary : theme.colors.border,
     backgroundColor: isSelected ? theme.colors.primary : theme.colors.surface,
   }),
+  disabled: { opacity: 0.4 },
   label: { flexShrink: 1 },
 }));

@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import type { ColorName } from "@/theme/themes";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
 interface EmptyStateProps {
   icon?: IconName;
+  iconColor?: ColorName;
   illustration?: ReactNode;
   title: string;
   /** Says what to do next. */
@@ -15,16 +17,23 @@ interface EmptyStateProps {
 }
 
 /** Fills its parent. Also used for errors that replace a screen's content. */
-export function EmptyState({ icon, illustration, title, message, children }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  iconColor = "primary",
+  illustration,
+  title,
+  message,
+  children,
+}: EmptyStateProps) {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {illustration}
       {icon && (
         <View style={styles.iconCircle}>
-          <Icon name={icon} size={34} color="primary" />
+          <Icon name={icon} size={34} color={iconColor} />
         </View>
       )}
-      <Text role="heading" size="display" weight="serif" align="center">
+      <Text role="heading" size="display" weight="serif" align="center" maxFontSizeMultiplier={1.2}>
         {title}
       </Text>
       <Text color="textSecondary" align="center">

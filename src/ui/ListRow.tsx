@@ -18,7 +18,7 @@ interface ListRowProps extends SecondaryActionProps {
   subtitle?: string;
   icon?: IconName;
   leading?: ReactNode;
-  /** The current value of a setting, shown at the end. */
+  /** The current value of a setting, shown after the title, or below it if both do not fit. */
   value?: string;
   trailing?: ReactNode;
   /** Makes the row a button and adds a chevron. */
@@ -33,20 +33,26 @@ export function ListRow(props: ListRowProps) {
       {icon && <Icon name={icon} size={22} color="primary" />}
       {leading}
       <View style={styles.texts}>
-        <Text weight={isName ? "semibold" : "regular"} numberOfLines={isName ? 1 : undefined}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text
+            weight={isName ? "semibold" : "regular"}
+            numberOfLines={isName ? 1 : undefined}
+            style={styles.lineText}
+          >
+            {title}
+          </Text>
+          {value && (
+            <Text color="textSecondary" style={styles.lineText}>
+              {value}
+            </Text>
+          )}
+        </View>
         {subtitle && (
           <Text size="footnote" color="textSecondary">
             {subtitle}
           </Text>
         )}
       </View>
-      {value && (
-        <Text color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
     </>
   );
@@ -74,5 +80,11 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: theme.space(2.5),
   },
   texts: { flex: 1, gap: 1 },
-  value: { maxWidth: "45%" },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: theme.space(3),
+  },
+  lineText: { maxWidth: "100%" },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { ScrollView } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -6,12 +6,22 @@ interface ScrollBodyProps {
   children: ReactNode;
   /** The distance between children, in spacing steps. */
   gap?: number;
+  /** Keeps the end of the content in view when the keyboard opens or the content grows. */
+  isPinnedToEnd?: boolean;
 }
 
 /** The scrolling content of a screen, with the screen margin. */
-export function ScrollBody({ children, gap = 4 }: ScrollBodyProps) {
+export function ScrollBody({ children, gap = 4, isPinnedToEnd = false }: ScrollBodyProps) {
+  const scrollView = useRef<ScrollView>(null);
+  const scrollToEnd = isPinnedToEnd ? () => scrollView.current?.scrollToEnd() : undefined;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content(gap)}>
+    <ScrollView
+      ref={scrollView}
+      onLayout={scrollToEnd}
+      onContentSizeChange={scrollToEnd}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content(gap)}
+    >
       {children}
     </ScrollView>
   );

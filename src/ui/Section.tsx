@@ -7,7 +7,7 @@ interface SectionProps {
   title?: string;
   /** An explanation below the content. */
   note?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Section({ title, note, children }: SectionProps) {

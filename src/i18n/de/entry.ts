@@ -1,4 +1,48 @@
 import type { entry as english } from "../en/entry";
 import type { Translated } from "../types";
 
-export const entry: Translated<typeof english> = {};
+export const entry: Translated<typeof english> = {
+  declarerTitle: "{{name}} spielt",
+  noDeclarerTitle: "Wer spielt?",
+  switchDeclarer: "Alleinspieler wechseln",
+  declarer: "Alleinspieler",
+  gameType: "Spiel",
+  matadors: "Spitzen",
+  with: "mit",
+  without: "ohne",
+  moreMatadors: "5+",
+  extras: "Extras",
+  overbid: "Überreizt",
+  bidChip: "Gereizt {{bid}}",
+  bidTitle: "Wie hoch wurde gereizt?",
+  bidMessage:
+    "Das Spiel ist verloren, mit dem kleinsten Vielfachen des Grundwerts, das den Reizwert erreicht.",
+  won: "Gewonnen",
+  lost: "Verloren",
+  defenders: "Gegenspieler",
+  others: "andere",
+  noPoints: "keine Punkte",
+  editing: "Spiel {{gameNumber}} ändern",
+  inserting: "Vor Spiel {{gameNumber}} einfügen",
+  dealer: "Geber: {{name}}",
+  dealerTitle: "Wer hat dieses Spiel gegeben?",
+  passedNote: "Niemand hat gespielt, das Spiel zählt 0.",
+  announcement: "Eingetragen: {{result}}",
+  ramsch: {
+    cardPoints: "Augen, mit Skat",
+    cardPointsOf: "Augen von {{name}}",
+    grandHand: "Lieber Grand Hand",
+    noTrick: "Jungfrau",
+    noTrickOf: "{{name}} ist Jungfrau",
+    hint: "Zwei Zahlen genügen, die dritte ergänzt auf 120.",
+    pushCount: "Geschoben",
+    outcomeTitle: "Ein Spieler hat alle Stiche",
+    loses: "Verliert {{value}}",
+    durchmarsch: "Durchmarsch: gewinnt {{value}}",
+    problems: {
+      pointsMissing: "Gib die Augen ein",
+      pointSumInvalid: "Die Augen ergeben {{pointSum}}, nicht 120.",
+      outcomeMissing: "Wähle, wie es zählt",
+    },
+  },
+};

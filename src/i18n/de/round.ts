@@ -13,6 +13,8 @@ export const round: Translated<typeof english> = {
   tabs: { list: "Liste", table: "Tabelle", games: "Spiele" },
   hint: "Spiel {{gameNumber}}: Alleinspieler antippen",
   ramschHint: "Spiel {{gameNumber}}: Ramsch antippen",
+  inactiveHint: "Hole einen Spieler aus der Pause zurück",
+  rejoin: "Mitspielen",
   saving: "Wird gespeichert …",
   passedIn: "Eingepasst",
   setDealer: "Geber",

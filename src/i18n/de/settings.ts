@@ -21,7 +21,7 @@ export const settings: Translated<typeof english> = {
     tagline: "Der Skatblock",
     version: "Version {{version}}",
     data: "Deine Daten",
-    privacyTitle: "Alles bleibt auf diesem Telefon",
+    privacyTitle: "Privat und offline",
     privacy:
       "Wenzel sammelt keine Daten und gibt keine weiter. Es gibt kein Konto, keine Werbung und keine Verbindung ins Internet.",
     backupTitle: "Ein Export ist die einzige Sicherung",

@@ -28,7 +28,7 @@ export const transfer: Translated<typeof english> = {
     checking: "Datei wird geprüft",
     writing: "Import läuft",
     stillWriting: "Der Import läuft noch. Gleich ist er fertig.",
-    changes: "Das kommt dazu",
+    changes: "Das wird importiert",
     rounds: "Runden",
     games: "Spiele",
     newPlayers: "Neue Spieler",

@@ -10,6 +10,8 @@ export const round = {
   tabs: { list: "List", table: "Table", games: "Games" },
   hint: "Tap the declarer to enter game {{gameNumber}}",
   ramschHint: "Tap Ramsch to enter game {{gameNumber}}",
+  inactiveHint: "Set a player active to go on",
+  rejoin: "Set active",
   saving: "Saving…",
   passedIn: "Passed in",
   setDealer: "Set dealer",

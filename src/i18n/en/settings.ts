@@ -18,7 +18,7 @@ export const settings = {
     tagline: "Skat score pad",
     version: "Version {{version}}",
     data: "Your data",
-    privacyTitle: "Nothing leaves this phone",
+    privacyTitle: "Private and offline",
     privacy:
       "Wenzel collects no data and shares none. It has no account, no ads and no connection to the internet.",
     backupTitle: "An export is the only backup",

@@ -24,7 +24,7 @@ export const transfer = {
     checking: "Checking the file",
     writing: "Importing",
     stillWriting: "The import is still running. It will finish in a moment.",
-    changes: "What will be added",
+    changes: "What will be imported",
     rounds: "Rounds",
     games: "Games",
     newPlayers: "New players",

@@ -1,4 +1,4 @@
-import type { Game } from "../schema/game";
+import type { Game, SpecialRoundKind } from "../schema/game";
 import { getSignedValue } from "../scoring/gameValue";
 import { computeRamschValue } from "../scoring/ramsch";
 import { getGameInput } from "./gameInput";
@@ -25,4 +25,11 @@ export function getGameOutcome(game: Game): GameOutcome {
     case "passed":
       return { playerIds: [], signedValue: 0 };
   }
+}
+
+/** Returns the special rounds whose rules applied to `game`. */
+export function listSpecialRounds(game: Game): SpecialRoundKind[] {
+  return (["bock", "ramsch"] as const).filter((kind) =>
+    kind === "bock" ? game.bock : game.ramschRound,
+  );
 }

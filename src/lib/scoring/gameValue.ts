@@ -81,3 +81,8 @@ const LEGAL_BIDS = [
 export function listOverbids(declaration: Declaration): number[] {
   return LEGAL_BIDS.filter((bid) => isOverbid({ ...declaration, bid }));
 }
+
+/** False for Null, and for a game that is worth the highest legal bid. */
+export function canBeOverbid(declaration: Declaration): boolean {
+  return isOverbid({ ...declaration, bid: LEGAL_BIDS.at(-1) });
+}

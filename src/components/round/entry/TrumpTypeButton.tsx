@@ -1,0 +1,60 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
+import { GameTypeIcon } from "@/components/shared/GameTypeIcon";
+import type { TrumpGameType } from "@/lib/schema/game";
+import { BASE_VALUES } from "@/lib/scoring/gameValue";
+import { Text, Touchable } from "@/ui";
+import type { DispatchEntryAction } from "./types";
+
+interface TrumpTypeButtonProps {
+  gameType: TrumpGameType;
+  isSelected: boolean;
+  dispatch: DispatchEntryAction;
+}
+
+export const TrumpTypeButton = memo(function TrumpTypeButton({
+  gameType,
+  isSelected,
+  dispatch,
+}: TrumpTypeButtonProps) {
+  const { t } = useTranslation();
+  const label = t(`skat.types.${gameType}`);
+  const textProps = {
+    size: "caption",
+    color: isSelected ? "onPrimary" : "text",
+    maxFontSizeMultiplier: 1.15,
+  } as const;
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => dispatch({ type: "selectGameType", gameType })}
+      style={styles.button(isSelected)}
+    >
+      <GameTypeIcon type={gameType} size={26} color={isSelected ? "onPrimary" : undefined} />
+      <Text weight="semibold" {...textProps}>
+        {label}
+      </Text>
+      <Text isNumeric {...textProps}>
+        {BASE_VALUES[gameType]}
+      </Text>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create((theme) => ({
+  button: (isSelected: boolean) => ({
+    flexGrow: 1,
+    minWidth: 54,
+    alignItems: "center",
+    paddingTop: theme.space(2),
+    paddingBottom: theme.space(1.5),
+    paddingHorizontal: 2,
+    borderRadius: theme.radius.chip,
+    borderWidth: 1,
+    borderColor: isSelected ? theme.colors.primary : theme.colors.border,
+    backgroundColor: isSelected ? theme.colors.primary : theme.colors.surface,
+  }),
+}));

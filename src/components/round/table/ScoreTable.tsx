@@ -1,0 +1,84 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from "react-native-reanimated";
+import { StyleSheet } from "react-native-unistyles";
+import { useOpenRound } from "@/contexts/RoundContext";
+import type { Size } from "@/hooks/useLayoutSize";
+import { useRoundPlayers } from "@/hooks/useRoundPlayers";
+import { buildTotalRow } from "@/i18n/sheetSummary";
+import { buildScoreSheet } from "@/lib/scoring/scoreSheet";
+import { MAX_FONT_SCALE } from "@/ui";
+import { useSeatCommands } from "../useSeatCommands";
+import { TableBody } from "./TableBody";
+import { TableContext } from "./TableContext";
+import { TABLE_HEADER_HEIGHT, TableHeader } from "./TableHeader";
+import { TableSummaryRow } from "./TableSummaryRow";
+import { computeTableMetrics, measureColumns } from "./tableMetrics";
+
+interface ScoreTableProps {
+  area: Size;
+}
+
+export function ScoreTable({ area }: ScoreTableProps) {
+  const { t } = useTranslation();
+  const round = useOpenRound();
+  const roundPlayers = useRoundPlayers(round);
+  const { selectDeclarer } = useSeatCommands();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const sheet = useMemo(() => buildScoreSheet(round), [round]);
+
+  const scrollOffset = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
+  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
+
+  const layout = useMemo(() => {
+    const metrics = computeTableMetrics(measureColumns(sheet), {
+      playerCount: sheet.columns.length,
+      availableWidth: area.width,
+      fontScale,
+    });
+    return {
+      metrics,
+      roundPlayers,
+      pinnedStyle: metrics.totalWidth > area.width ? pinnedStyle : null,
+    };
+  }, [sheet, area.width, fontScale, roundPlayers, pinnedStyle]);
+
+  // The body shows whole rows only, so that the first row is not cut off under the header.
+  const { rowHeight, totalWidth } = layout.metrics;
+  const fixedHeight = TABLE_HEADER_HEIGHT + rowHeight;
+  const bodyHeight = Math.max(1, Math.floor((area.height - fixedHeight) / rowHeight)) * rowHeight;
+
+  return (
+    <TableContext value={layout}>
+      <View testID="score-table" style={styles.card}>
+        <Animated.ScrollView
+          horizontal
+          bounces={false}
+          scrollEventThrottle={16}
+          onScroll={onScroll}
+        >
+          <View style={styles.sheet(totalWidth, fixedHeight + bodyHeight)}>
+            <TableHeader onPressPlayer={selectDeclarer} />
+            <TableBody sheet={sheet} height={bodyHeight} />
+            <TableSummaryRow row={buildTotalRow(t, sheet)} isTotal />
+          </View>
+        </Animated.ScrollView>
+      </View>
+    </TableContext>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: {
+    overflow: "hidden",
+    borderRadius: theme.radius.button,
+    backgroundColor: theme.colors.surface,
+  },
+  sheet: (width: number, height: number) => ({ width, height }),
+}));

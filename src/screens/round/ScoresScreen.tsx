@@ -1,0 +1,49 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { ActionBar } from "@/components/round/list/ActionBar";
+import { EntryHint } from "@/components/round/list/EntryHint";
+import { RoundFrame } from "@/components/round/RoundFrame";
+import { SaveBar } from "@/components/round/SaveBar";
+import { SCORE_TABS, ScoresView, type ScoreTab } from "@/components/round/ScoresView";
+import { ExportImageButton } from "@/components/round/table-image/ExportImageButton";
+import type { RoundScreenProps } from "@/navigators/paramLists";
+import { hideToast, SegmentedControl } from "@/ui";
+
+export function ScoresScreen({ navigation }: RoundScreenProps<"Scores">) {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<ScoreTab>("list");
+
+  // A toast that offers a restore would cover the footer of the next screen.
+  useEffect(() => navigation.addListener("blur", hideToast), [navigation]);
+
+  return (
+    <RoundFrame background="roundBackground">
+      <View style={styles.tabs}>
+        <SegmentedControl
+          options={SCORE_TABS.map((value) => ({ value, label: t(`round.tabs.${value}`) }))}
+          selectedValue={tab}
+          onSelect={setTab}
+        />
+      </View>
+      <ScoresView tab={tab} />
+      <View style={styles.footer}>
+        <SaveBar />
+        {tab === "list" && <EntryHint />}
+        {tab === "list" && <ActionBar />}
+        {tab === "table" && <ExportImageButton />}
+      </View>
+    </RoundFrame>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  tabs: { paddingHorizontal: theme.space(4) },
+  footer: {
+    gap: theme.space(2),
+    paddingHorizontal: theme.space(4),
+    paddingTop: theme.space(2),
+    paddingBottom: theme.space(3),
+  },
+}));
