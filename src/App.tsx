@@ -10,7 +10,7 @@ import { ServicesContext } from "@/contexts/ServicesContext";
 import { createI18n, resolveLocale } from "@/i18n/createI18n";
 import { RootNavigator } from "@/navigators/RootNavigator";
 import type { Services } from "@/services/types";
-import { OptionSheetProvider, ToastHost } from "@/ui";
+import { OptionSheetProvider, ToastProvider } from "@/ui";
 
 interface AppProps {
   services: Services;
@@ -25,14 +25,15 @@ export function App({ services }: AppProps) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <I18nextProvider i18n={i18n}>
-            <CrashBoundary>
-              <OptionSheetProvider>
-                <SavedDataGate>
-                  <RootNavigator />
-                </SavedDataGate>
-              </OptionSheetProvider>
-            </CrashBoundary>
-            <ToastHost />
+            <ToastProvider>
+              <CrashBoundary>
+                <OptionSheetProvider>
+                  <SavedDataGate>
+                    <RootNavigator />
+                  </SavedDataGate>
+                </OptionSheetProvider>
+              </CrashBoundary>
+            </ToastProvider>
           </I18nextProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -8,12 +8,10 @@ import { useUnistyles } from "react-native-unistyles";
 import { PlayersScreen } from "@/screens/players/PlayersScreen";
 import { RoundListScreen } from "@/screens/round-list/RoundListScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
-import { Icon } from "@/ui";
+import { Icon, TAB_BAR_HEIGHT } from "@/ui";
 import type { TabParamList } from "./paramLists";
 
 const Tab = createBottomTabNavigator<TabParamList>();
-
-const TAB_BAR_HEIGHT = 56;
 
 function getTabOptions(
   title: string,

@@ -7,6 +7,8 @@ interface ChipGroupProps<Value> {
   label: string;
   options: { value: Value; label: string }[];
   selectedValue: Value | undefined;
+  /** Balances the rows of a group that needs more than one. */
+  maxColumnCount?: number;
   onSelect: (value: Value) => void;
 }
 
@@ -15,6 +17,7 @@ export function ChipGroup<Value>({
   label,
   options,
   selectedValue,
+  maxColumnCount,
   onSelect,
 }: ChipGroupProps<Value>) {
   return (
@@ -25,7 +28,7 @@ export function ChipGroup<Value>({
           label={option.label}
           isSelected={option.value === selectedValue}
           onPress={() => onSelect(option.value)}
-          style={styles.chip}
+          style={styles.chip(maxColumnCount)}
         />
       ))}
     </View>
@@ -34,5 +37,10 @@ export function ChipGroup<Value>({
 
 const styles = StyleSheet.create((theme) => ({
   group: { flexDirection: "row", flexWrap: "wrap", gap: theme.space(1.5) },
-  chip: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: theme.space(2) },
+  chip: (maxColumnCount: number | undefined) => ({
+    flexGrow: 1,
+    minWidth: maxColumnCount ? `${100 / (maxColumnCount + 1)}%` : theme.minTouchSize,
+    maxWidth: "100%",
+    paddingHorizontal: theme.space(2),
+  }),
 }));

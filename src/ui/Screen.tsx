@@ -3,6 +3,7 @@ import { type ReactNode, useContext } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { ColorName } from "@/theme/themes";
+import { Footer } from "./Footer";
 
 interface ScreenProps {
   children: ReactNode;
@@ -29,9 +30,7 @@ export function Screen({
         style={styles.content(background)}
       >
         <View style={styles.body}>{children}</View>
-        {footer && (
-          <View style={[styles.footer, hasFooterSurface && styles.footerSurface]}>{footer}</View>
-        )}
+        {footer && <Footer hasSurface={hasFooterSurface}>{footer}</Footer>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -45,15 +44,4 @@ const styles = StyleSheet.create((theme, runtime) => ({
   }),
   content: (color: ColorName) => ({ flex: 1, backgroundColor: theme.colors[color] }),
   body: { flex: 1 },
-  footer: {
-    gap: theme.space(2),
-    paddingHorizontal: theme.space(4),
-    paddingTop: theme.space(2),
-    paddingBottom: theme.space(3),
-  },
-  footerSurface: {
-    borderTopWidth: 1,
-    borderColor: theme.colors.border,
-    backgroundColor: theme.colors.surface,
-  },
 }));

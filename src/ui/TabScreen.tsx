@@ -1,8 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Footer } from "./Footer";
 import { Row } from "./Row";
 import { Text } from "./Text";
+
+/** Without the bottom inset. */
+export const TAB_BAR_HEIGHT = 56;
 
 interface TabScreenProps {
   title: string;
@@ -29,7 +33,7 @@ export function TabScreen({ title, action, children, footer }: TabScreenProps) {
         {action}
       </Row>
       <View style={styles.fill}>{children}</View>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      <Footer tabBarHeight={TAB_BAR_HEIGHT}>{footer}</Footer>
     </View>
   );
 }
@@ -43,5 +47,4 @@ const styles = StyleSheet.create((theme, runtime) => ({
     paddingRight: theme.space(3),
   },
   fill: { flex: 1 },
-  footer: { paddingHorizontal: theme.space(4), paddingVertical: theme.space(3) },
 }));

@@ -9,13 +9,15 @@ import { hideToast, type ToastContent } from "./toast";
 
 interface ToastViewProps {
   content: ToastContent;
+  /** The space to leave below the toast. */
+  clearance: number;
 }
 
-export function ToastView({ content }: ToastViewProps) {
+export function ToastView({ content, clearance }: ToastViewProps) {
   const { t } = useTranslation();
   const { message, icon = "information-circle-outline", action } = content;
   return (
-    <Row testID="toast" gap={0} style={styles.toast}>
+    <Row testID="toast" gap={0} style={styles.toast(clearance)}>
       <Icon name={icon} size={22} color="onInverseSurface" />
       <Text size="footnote" color="onInverseSurface" style={styles.message}>
         {message}
@@ -45,7 +47,8 @@ export function ToastView({ content }: ToastViewProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  toast: {
+  toast: (clearance: number) => ({
+    marginBottom: clearance,
     alignSelf: "stretch",
     minHeight: 52,
     marginHorizontal: theme.space(4),
@@ -53,7 +56,7 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.button,
     backgroundColor: theme.colors.inverseSurface,
     boxShadow: "0 4px 16px rgba(0, 0, 0, 0.3)",
-  },
+  }),
   message: { flex: 1, paddingLeft: theme.space(3), paddingVertical: theme.space(2.5) },
   action: {
     minHeight: theme.minTouchSize,

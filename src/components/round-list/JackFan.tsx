@@ -17,8 +17,8 @@ export function JackFan() {
   return (
     <Svg width={260} height={180} viewBox="-130 -12 260 180" aria-hidden>
       {JACKS.map(({ suit, angle }) => (
-        <G key={suit} transform={`rotate(${angle} 0 172)`}>
-          <Rect x={-46} y={1} width={90} height={126} rx={12} fill={colors.text} opacity={0.08} />
+        <G key={suit} transform={`rotate(${angle} 0 185)`}>
+          <Rect x={-45} y={0} width={89} height={125} rx={12} fill={colors.text} opacity={0.06} />
           <Rect
             x={-43}
             y={0}

@@ -48,5 +48,5 @@ export function NextDealLine({ round, getName }: NextDealLineProps) {
 
 const styles = StyleSheet.create({
   reason: { flex: 1 },
-  seat: (isDealer: boolean) => ({ flex: isDealer ? 0.85 : 1 }),
+  seat: (isDealer: boolean) => ({ flex: isDealer ? 0.9 : 1 }),
 });

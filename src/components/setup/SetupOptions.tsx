@@ -43,6 +43,7 @@ export function SetupOptions({ players, firstDealerId }: SetupOptionsProps) {
           label={t("skat.methodLabel")}
           options={COUNTING_METHODS.map((value) => ({ value, label: t(`skat.methods.${value}`) }))}
           selectedValue={method}
+          maxColumnCount={3}
           onSelect={(value) => setValue("method", value)}
         />
       </Section>

@@ -18,8 +18,17 @@ export function ScoresScreen({ navigation }: RoundScreenProps<"Scores">) {
   // A toast that offers a restore would cover the footer of the next screen.
   useEffect(() => navigation.addListener("blur", hideToast), [navigation]);
 
+  const footer = (
+    <>
+      {tab === "list" && <EntryHint />}
+      <SaveBar />
+      {tab === "list" && <ActionBar />}
+      {tab === "table" && <ExportImageButton />}
+    </>
+  );
+
   return (
-    <RoundFrame background="roundBackground">
+    <RoundFrame background="roundBackground" footer={footer}>
       <View style={styles.tabs}>
         <SegmentedControl
           options={SCORE_TABS.map((value) => ({ value, label: t(`round.tabs.${value}`) }))}
@@ -28,22 +37,10 @@ export function ScoresScreen({ navigation }: RoundScreenProps<"Scores">) {
         />
       </View>
       <ScoresView tab={tab} />
-      <View style={styles.footer}>
-        <SaveBar />
-        {tab === "list" && <EntryHint />}
-        {tab === "list" && <ActionBar />}
-        {tab === "table" && <ExportImageButton />}
-      </View>
     </RoundFrame>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   tabs: { paddingHorizontal: theme.space(4) },
-  footer: {
-    gap: theme.space(2),
-    paddingHorizontal: theme.space(4),
-    paddingTop: theme.space(2),
-    paddingBottom: theme.space(3),
-  },
 }));

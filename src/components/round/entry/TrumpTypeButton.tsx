@@ -47,7 +47,7 @@ export const TrumpTypeButton = memo(function TrumpTypeButton({
 const styles = StyleSheet.create((theme) => ({
   button: (isSelected: boolean) => ({
     flexGrow: 1,
-    minWidth: 54,
+    minWidth: "17%",
     alignItems: "center",
     paddingTop: theme.space(2),
     paddingBottom: theme.space(1.5),
