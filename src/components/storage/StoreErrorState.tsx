@@ -19,6 +19,7 @@ export function StoreErrorState({ error, onRetry, onQuarantined = onRetry }: Sto
     return (
       <EmptyState
         icon="warning-outline"
+        iconColor="negative"
         title={formatUnreadableTitle(t, error.key)}
         message={t("storage.unreadableMessage")}
       >
@@ -31,6 +32,7 @@ export function StoreErrorState({ error, onRetry, onQuarantined = onRetry }: Sto
   return (
     <EmptyState
       icon="warning-outline"
+      iconColor="negative"
       title={t(`storage.${cause}Title`)}
       message={t(`storage.${cause}Message`)}
     >

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
-import { EmptyState, type IconName, Screen } from "@/ui";
+import { EmptyState, Screen } from "@/ui";
 
 interface ImportOutcomeProps {
-  icon: IconName;
+  isSuccess: boolean;
   title: string;
   message: string;
   /** Buttons for the footer. */
@@ -11,13 +11,18 @@ interface ImportOutcomeProps {
 }
 
 /** The last state of the Import screen. It is announced, because no navigation precedes it. */
-export function ImportOutcome({ icon, title, message, children }: ImportOutcomeProps) {
+export function ImportOutcome({ isSuccess, title, message, children }: ImportOutcomeProps) {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
   }, [title, message]);
   return (
     <Screen footer={children}>
-      <EmptyState icon={icon} title={title} message={message} />
+      <EmptyState
+        icon={isSuccess ? "checkmark" : "alert-circle-outline"}
+        iconColor={isSuccess ? "positive" : "negative"}
+        title={title}
+        message={message}
+      />
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ export function ImportRejection({ failure, onRetry }: ImportRejectionProps) {
   const isStoreFailure = failure.code === "storeNotRead" || failure.code === "storeNotWritten";
   return (
     <ImportOutcome
-      icon="alert-circle-outline"
+      isSuccess={false}
       title={t("transfer.import.failureTitle")}
       message={isStoreFailure ? cause : `${cause}\n\n${t("transfer.import.nothingChanged")}`}
     >

@@ -22,7 +22,7 @@ export function ImportResult({ changes }: ImportResultProps) {
   ];
   return (
     <ImportOutcome
-      icon="checkmark"
+      isSuccess
       title={t("transfer.import.doneTitle")}
       message={sentences.filter(Boolean).join("\n")}
     >

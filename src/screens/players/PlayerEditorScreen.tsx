@@ -19,7 +19,7 @@ export function PlayerEditorScreen({ route }: RootScreenProps<"PlayerEditor">) {
         />
       }
     >
-      <ScrollBody gap={6}>
+      <ScrollBody gap={6} isPinnedToEnd>
         <PhotoField control={form.control} colorIndex={form.colorIndex} />
         <FormField
           control={form.control}

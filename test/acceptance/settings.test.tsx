@@ -1,0 +1,102 @@
+import { press, renderApp, typeText } from "@test/renderApp";
+import { screen } from "@testing-library/react-native";
+
+async function renderSettings(options = {}) {
+  const app = await renderApp(options);
+  await press("Settings");
+  return app;
+}
+
+async function restartOnSettings(app) {
+  await app.restart();
+  await press("Settings");
+}
+
+function getRow(name) {
+  return screen.getByRole("button", { name });
+}
+
+test("the default method survives a restart", async () => {
+  const app = await renderSettings();
+  await press(/^Counting method/);
+  await press(/^Bierlachs/, "radio");
+  await restartOnSettings(app);
+  expect(getRow("Counting method, Bierlachs")).toBeOnTheScreen();
+});
+
+test("a failed write is reported and keeps the previous choice", async () => {
+  const app = await renderSettings();
+  app.storage.failWrites();
+  await press(/^Counting method/);
+  await press(/^Plus/, "radio");
+  expect(screen.getByText("Not saved: storage error")).toBeOnTheScreen();
+  expect(getRow("Counting method, Seeger-Fabian")).toBeOnTheScreen();
+});
+
+describe("the default rate", () => {
+  test("accepts a fraction with a decimal comma", async () => {
+    const app = await renderSettings();
+    await press(/^Rate per point/);
+    await typeText("Rate per point", "0,25");
+    await press("Save");
+    await restartOnSettings(app);
+    expect(getRow("Rate per point, 1/4 cent")).toBeOnTheScreen();
+  });
+
+  test("refuses a negative number", async () => {
+    const app = await renderSettings();
+    await press(/^Rate per point/);
+    await typeText("Rate per point", "-1");
+    await press("Save");
+    expect(screen.getByText(/^Enter 0 to 999 cents/)).toBeOnTheScreen();
+    expect(app.storage.getWrittenKeys()).toEqual([]);
+  });
+});
+
+describe("the currency symbol", () => {
+  test("is saved from a shortcut", async () => {
+    await renderSettings();
+    await press(/^Currency symbol/);
+    await press("CHF", "radio");
+    await press("Save");
+    expect(getRow("Currency symbol, CHF")).toBeOnTheScreen();
+  });
+
+  test.each([" ", "Francs"])("refuses %j", async (symbol) => {
+    const app = await renderSettings();
+    await press(/^Currency symbol/);
+    await typeText("Currency symbol", symbol);
+    await press("Save");
+    expect(screen.getByText("Enter a symbol of 1 to 5 characters.")).toBeOnTheScreen();
+    expect(app.storage.getWrittenKeys()).toEqual([]);
+  });
+});
+
+test("the chosen theme is applied to native views", async () => {
+  const app = await renderSettings();
+  await press(/^Theme/);
+  await press("Dark", "radio");
+  expect(app.services.appearance.setColorScheme).toHaveBeenLastCalledWith("dark");
+});
+
+describe("the language", () => {
+  test("follows the phone", async () => {
+    await renderApp({ languageTags: ["de-AT"] });
+    await press("Einstellungen");
+    expect(getRow("Sprache, System")).toBeOnTheScreen();
+  });
+
+  test("can be overridden without a restart", async () => {
+    await renderSettings();
+    await press(/^Language/);
+    await press("Deutsch", "radio");
+    expect(getRow("Sprache, Deutsch")).toBeOnTheScreen();
+  });
+});
+
+test("About gives the version, the privacy statement, the backup note and the methods", async () => {
+  await renderSettings();
+  await press(/^About Wenzel/);
+  const expectedTexts = [/Version 1\.0\.0/, /collects no data/, /only backup/, /buys the beer/];
+  for (const text of expectedTexts) expect(screen.getByText(text)).toBeOnTheScreen();
+});
