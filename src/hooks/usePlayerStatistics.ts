@@ -40,9 +40,13 @@ export function usePlayerStatistics(playerId: string) {
       setState((shown) => (shown.status === "ready" ? shown : { status: "reading", ...progress }));
       const round = await store.loadRound(id);
       if (isCancelled()) return;
-      if (round.isErr()) unreadableRoundCount += 1;
-      // The index entry is out of date if a save was interrupted before the index was written.
-      else if (round.value.seatOrder.includes(playerId)) {
+      if (round.isErr()) {
+        // A failed read can be retried. A damaged or missing round cannot, so it is left out.
+        const { error } = round;
+        if (error.code === "readFailed") return setState({ status: "failed", error });
+        unreadableRoundCount += 1;
+      } else if (round.value.seatOrder.includes(playerId)) {
+        // An interrupted save can leave a removed player in the index entry, hence the check.
         statistics = addPlayerRound(statistics, round.value, playerId);
       }
     }

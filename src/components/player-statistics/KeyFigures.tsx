@@ -19,8 +19,8 @@ export function KeyFigures({ statistics }: KeyFiguresProps) {
       ? t("statistics.player.noWinRate")
       : t("statistics.player.percentage", { percentage });
   const figures = [
-    { label: t("statistics.player.rounds"), value: roundCount },
-    { label: t("statistics.player.declarerGames"), value: gameCount },
+    { label: t("statistics.player.rounds", { count: roundCount }), value: roundCount },
+    { label: t("statistics.player.declarerGames", { count: gameCount }), value: gameCount },
     { label: t("statistics.player.winRate"), value: winRate },
   ];
   return (

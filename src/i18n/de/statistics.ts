@@ -17,8 +17,10 @@ export const statistics: Translated<typeof english> = {
   gameTypes: "Spielarten",
   player: {
     edit: "Bearbeiten",
-    rounds: "Runden",
-    declarerGames: "Alleinspiele",
+    rounds_one: "Runde",
+    rounds_other: "Runden",
+    declarerGames_one: "Alleinspiel",
+    declarerGames_other: "Alleinspiele",
     winRate: "Siegquote",
     percentage: "{{percentage}}\u00A0%",
     noWinRate: "–",

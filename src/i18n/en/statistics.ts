@@ -13,8 +13,10 @@ export const statistics = {
   gameTypes: "Game types",
   player: {
     edit: "Edit",
-    rounds: "Rounds",
-    declarerGames: "Games as declarer",
+    rounds_one: "Round",
+    rounds_other: "Rounds",
+    declarerGames_one: "Game as declarer",
+    declarerGames_other: "Games as declarer",
     winRate: "Win rate",
     percentage: "{{percentage}}%",
     noWinRate: "–",

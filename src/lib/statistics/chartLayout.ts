@@ -2,6 +2,7 @@ import type { TotalSeries } from "./roundStatistics";
 
 const MAX_POINT_COUNT = 200;
 const MAX_TICK_INTERVAL_COUNT = 5;
+export const GAME_TICK_WIDTH = 40;
 /** Keeps the axis readable while all totals are 0. */
 const MIN_TOTAL_RANGE = 10;
 
@@ -30,10 +31,9 @@ interface PlotSize {
   labelHeight: number;
 }
 
-/** Returns the smallest whole step of 1, 2 or 5 times a power of 10 that covers `range`. */
-function getTickStep(range: number): number {
-  const minStep = Math.max(1, range / MAX_TICK_INTERVAL_COUNT);
-  const magnitude = 10 ** Math.floor(Math.log10(minStep));
+/** Returns the smallest whole step of 1, 2 or 5 times a power of 10 that is at least `minStep`. */
+function getTickStep(minStep: number): number {
+  const magnitude = 10 ** Math.floor(Math.log10(Math.max(1, minStep)));
   return magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10);
 }
 
@@ -58,9 +58,12 @@ export function computeChartLayout(series: TotalSeries[], plot: PlotSize): Chart
   const lowest = Math.min(0, ...series.map(({ totals }) => Math.min(...totals)));
   const highest = Math.max(0, ...series.map(({ totals }) => Math.max(...totals)));
   const range = Math.max(highest - lowest, MIN_TOTAL_RANGE);
-  const totalStep = getTickStep(range);
+  const totalStep = getTickStep(range / MAX_TICK_INTERVAL_COUNT);
   const axisMin = Math.floor(lowest / totalStep) * totalStep;
   const axisMax = Math.ceil((lowest + range) / totalStep) * totalStep;
+
+  const fittingIntervalCount = Math.max(1, plot.width / GAME_TICK_WIDTH);
+  const gameStep = getTickStep(gameCount / Math.min(MAX_TICK_INTERVAL_COUNT, fittingIntervalCount));
 
   const getX = (gameNumber: number) => (plot.width * gameNumber) / gameCount;
   const getY = (total = 0) => (plot.height * (axisMax - total)) / (axisMax - axisMin);
@@ -80,7 +83,7 @@ export function computeChartLayout(series: TotalSeries[], plot: PlotSize): Chart
   return {
     lines: lines.map((line, index) => ({ ...line, labelY: labelYs[index] ?? line.endY })),
     totalTicks: listSteps(axisMax, axisMin, -totalStep).map((total) => ({ total, y: getY(total) })),
-    gameTicks: listSteps(0, gameCount, getTickStep(gameCount)).map((gameNumber) => ({
+    gameTicks: listSteps(0, gameCount, gameStep).map((gameNumber) => ({
       gameNumber,
       x: getX(gameNumber),
     })),

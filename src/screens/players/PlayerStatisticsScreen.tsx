@@ -1,6 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useLayoutEffect } from "react";
-import { useTranslation } from "react-i18next";
+import { useLayoutEffect } from "react";
 import { EditPlayerButton } from "@/components/player-statistics/EditPlayerButton";
 import { PlayerOverview } from "@/components/player-statistics/PlayerOverview";
 import { useSavedPlayers } from "@/contexts/PlayersContext";
@@ -8,22 +6,16 @@ import type { RootScreenProps } from "@/navigators/paramLists";
 import { Screen } from "@/ui";
 
 export function PlayerStatisticsScreen({ navigation, route }: RootScreenProps<"PlayerStatistics">) {
-  const { t } = useTranslation();
   const { playerId } = route.params;
+  // Undefined between the deletion in the editor above and the return to the tabs.
   const player = useSavedPlayers().players.find(({ id }) => id === playerId);
-  const isFocused = useIsFocused();
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      title: t("statistics.title"),
+      title: "",
       headerRight: () => <EditPlayerButton playerId={playerId} />,
     });
-  }, [navigation, t, playerId]);
-
-  // The editor above this screen can delete the player.
-  useEffect(() => {
-    if (isFocused && !player) navigation.goBack();
-  }, [navigation, isFocused, player]);
+  }, [navigation, playerId]);
 
   return <Screen>{player && <PlayerOverview player={player} />}</Screen>;
 }

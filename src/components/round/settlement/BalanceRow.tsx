@@ -32,31 +32,32 @@ export function BalanceRow({ player, entry }: BalanceRowProps) {
       style={styles.row}
     >
       <PlayerAvatar player={player} size={40} />
-      <View style={styles.player}>
-        <Text size="headline" weight="semibold" numberOfLines={1}>
-          {player.name}
-        </Text>
-        <Text size="footnote" color="textSecondary" isNumeric>
-          {`${points} · ${difference}`}
-        </Text>
-      </View>
-      <View style={styles.amount}>
-        <MoneyAmount amountCents={entry.amountCents} currency={round.currency} />
-        <Text size="footnote" color="textSecondary">
-          {direction}
-        </Text>
+      <View style={styles.lines}>
+        <Row style={styles.headline}>
+          <Text size="headline" weight="semibold" numberOfLines={1} style={styles.name}>
+            {player.name}
+          </Text>
+          <MoneyAmount amountCents={entry.amountCents} currency={round.currency} />
+        </Row>
+        <Row style={styles.details}>
+          <Text size="footnote" color="textSecondary" isNumeric style={styles.points}>
+            {`${points} ·\u00A0${difference}`}
+          </Text>
+          <Text size="footnote" color="textSecondary">
+            {direction}
+          </Text>
+        </Row>
       </View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: {
-    flexWrap: "wrap",
-    rowGap: theme.space(1),
-    paddingHorizontal: theme.space(3.5),
-    paddingVertical: theme.space(3),
-  },
-  player: { flexGrow: 1, flexBasis: theme.space(26), minWidth: 0, gap: 1 },
-  amount: { marginLeft: "auto", alignItems: "flex-end" },
+  row: { paddingHorizontal: theme.space(3.5), paddingVertical: theme.space(3) },
+  lines: { flex: 1 },
+  // A very large amount moves below the name.
+  headline: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
+  name: { flexGrow: 1, flexBasis: theme.space(20), minWidth: 0 },
+  details: { alignItems: "flex-start" },
+  points: { flex: 1 },
 }));

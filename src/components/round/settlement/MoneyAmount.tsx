@@ -14,7 +14,14 @@ export function MoneyAmount({ amountCents, currency }: MoneyAmountProps) {
   const { formatMoney } = useFormatters();
   const color = DIRECTION_COLORS[getMoneyDirection(amountCents)];
   return (
-    <Text size="title" weight="bold" color={color} isNumeric maxFontSizeMultiplier={1.2}>
+    <Text
+      testID="money-amount"
+      size="title"
+      weight="bold"
+      color={color}
+      isNumeric
+      maxFontSizeMultiplier={1.2}
+    >
       {formatMoney(amountCents, currency, { isSigned: true })}
     </Text>
   );

@@ -1,12 +1,13 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useOpenRound } from "@/contexts/RoundContext";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useRoundPlayers } from "@/hooks/useRoundPlayers";
 import { formatScore } from "@/i18n/formatScore";
 import { formatChartSummary } from "@/i18n/statisticsText";
-import { computeChartLayout } from "@/lib/statistics/chartLayout";
+import { computeChartLayout, GAME_TICK_WIDTH } from "@/lib/statistics/chartLayout";
 import { computeTotalSeries } from "@/lib/statistics/roundStatistics";
 import { Card, Section, Text } from "@/ui";
 import { ChartLabelColumn } from "./ChartLabelColumn";
@@ -14,13 +15,13 @@ import { ChartPlot } from "./ChartPlot";
 import { CONNECTOR_WIDTH, LABEL_HEIGHT, MAX_LABEL_FONT_SCALE, PLOT_INSET } from "./chartMetrics";
 
 const MIN_PLOT_HEIGHT = 176;
-const GAME_TICK_WIDTH = 40;
 
 export function TotalsChart() {
   const { t } = useTranslation();
   const round = useOpenRound();
   const { getPlayer, getName } = useRoundPlayers(round);
-  const [width, setWidth] = useState(0);
+  const { size, onLayout } = useLayoutSize({ width: 0, height: 0 });
+  const width = size.width - CONNECTOR_WIDTH;
   const height = Math.max(MIN_PLOT_HEIGHT, LABEL_HEIGHT * round.seatOrder.length);
   const series = useMemo(() => computeTotalSeries(round), [round]);
   const layout = computeChartLayout(series, { width, height, labelHeight: LABEL_HEIGHT });
@@ -46,10 +47,7 @@ export function TotalsChart() {
           style={styles.chart}
         >
           <ChartLabelColumn labels={totalLabels} />
-          <View
-            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - CONNECTOR_WIDTH)}
-            style={styles.plot(height)}
-          >
+          <View onLayout={onLayout} style={styles.plot(height)}>
             {width > 0 && (
               <>
                 <ChartPlot layout={layout} width={width} height={height} getPlayer={getPlayer} />

@@ -37,6 +37,12 @@ test("game ticks are whole numbers", () => {
   expect(gameTicks.map(({ gameNumber }) => gameNumber)).toEqual([0, 1, 2]);
 });
 
+test("a narrow plot has fewer game ticks, so that their labels do not overlap", () => {
+  const series = [{ playerId: "A", totals: Array(1001).fill(0) }];
+  const { gameTicks } = computeChartLayout(series, { ...PLOT, width: 140 });
+  expect(gameTicks.map(({ gameNumber }) => gameNumber)).toEqual([0, 500, 1000]);
+});
+
 test("a label is level with its line if there is room", () => {
   const { lines } = computeLayout([0, 100], [0, -100]);
   expect(lines.map(({ labelY }) => labelY)).toEqual([0, PLOT.height]);
