@@ -19,17 +19,22 @@ export function OptionSheetProvider({ children }: OptionSheetProviderProps) {
   const [isVisible, setIsVisible] = useState(false);
   const selectedOption = useRef<SheetOption | undefined>(undefined);
 
-  const showOptionSheet = useCallback<ShowOptionSheet>((nextContent) => {
-    Keyboard.dismiss();
-    setContent(nextContent);
-    setIsVisible(true);
-  }, []);
-
-  function runSelectedOption() {
+  const runSelectedOption = useCallback(() => {
     const option = selectedOption.current;
     selectedOption.current = undefined;
     option?.onSelect();
-  }
+  }, []);
+
+  const showOptionSheet = useCallback<ShowOptionSheet>(
+    (nextContent) => {
+      // Reopening a sheet that is still closing cancels its `onDismiss`.
+      runSelectedOption();
+      Keyboard.dismiss();
+      setContent(nextContent);
+      setIsVisible(true);
+    },
+    [runSelectedOption],
+  );
 
   function closeSheet(option?: SheetOption) {
     if (!isVisible) return;

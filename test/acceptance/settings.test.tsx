@@ -1,5 +1,5 @@
-import { press, renderApp, typeText } from "@test/renderApp";
-import { screen } from "@testing-library/react-native";
+import { press, renderApp, typeText, waitUntilSettled } from "@test/renderApp";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 async function renderSettings(options = {}) {
   const app = await renderApp(options);
@@ -76,6 +76,17 @@ test("the chosen theme is applied to native views", async () => {
   const app = await renderSettings();
   await press(/^Theme/);
   await press("Dark", "radio");
+  expect(app.services.appearance.setColorScheme).toHaveBeenLastCalledWith("dark");
+});
+
+test("a choice is saved if the next sheet opens before the first is dismissed", async () => {
+  const app = await renderSettings();
+  await press(/^Theme/);
+  const controls = [screen.getByRole("radio", { name: "Dark" }), getRow(/^Language/)];
+  act(() => {
+    for (const control of controls) fireEvent.press(control);
+  });
+  await waitUntilSettled();
   expect(app.services.appearance.setColorScheme).toHaveBeenLastCalledWith("dark");
 });
 
