@@ -9,6 +9,8 @@ import { SeatRow } from "./SeatRow";
 
 /** Limits the drag gesture to the column of handles, so that the rest of the list scrolls. */
 const DRAG_HIT_SLOP = { right: 0, width: 64 };
+/** By default the scroll gesture activates at the same distance as the drag, and can cancel it. */
+const DRAG_ACTIVATION_DISTANCE = 8;
 const CONTAINER_STYLE = { flex: 1 };
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingVertical: 12 };
 
@@ -41,6 +43,7 @@ export function SeatList(props: SeatListProps) {
       initialNumToRender={players.length + 1}
       keyboardShouldPersistTaps="handled"
       dragHitSlop={DRAG_HIT_SLOP}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
       containerStyle={CONTAINER_STYLE}
       style={CONTAINER_STYLE}
       contentContainerStyle={CONTENT_STYLE}
