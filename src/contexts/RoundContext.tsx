@@ -18,6 +18,8 @@ interface RoundCommands {
   applyAction: (action: RoundAction) => Promise<Result<RoundChange, RoundError>>;
   /** Writes the latest round, and resolves to false if the write fails. */
   saveRound: () => Promise<boolean>;
+  /** For code that resumes after a write, by when another action can have changed the round. */
+  getLatestRound: () => Round;
 }
 
 interface SaveStatus {
@@ -27,7 +29,7 @@ interface SaveStatus {
   isSaving: boolean;
 }
 
-const RoundContext = createContext<Round | null>(null);
+export const RoundContext = createContext<Round | null>(null);
 const RoundCommandsContext = createContext<RoundCommands | null>(null);
 const SaveStatusContext = createContext<SaveStatus | null>(null);
 
@@ -72,7 +74,10 @@ export function RoundProvider({ initialRound, isInitiallySaved, children }: Roun
     [saveRound],
   );
 
-  const commands = useMemo(() => ({ applyAction, saveRound }), [applyAction, saveRound]);
+  const commands = useMemo(
+    () => ({ applyAction, saveRound, getLatestRound: () => latestRound.current }),
+    [applyAction, saveRound],
+  );
   const isDirty = round !== savedRound;
   const isSaving = pendingWriteCount > 0;
   const saveStatus = useMemo(

@@ -2,12 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useOpenRound } from "@/contexts/RoundContext";
+import { formatNameError } from "@/i18n/errorText";
+import { findPlayerByName } from "@/lib/players/playerName";
 import { addPlayer, getDefaultStartingScore } from "@/lib/round/seatActions";
 import { showToast } from "@/ui";
 import { useDiscardGuard } from "./useDiscardGuard";
 import { useNamedPlayer } from "./useNamedPlayer";
 import { usePendingTask } from "./usePendingTask";
 import { useRoundAction } from "./useRoundAction";
+import { useRoundPlayers } from "./useRoundPlayers";
 
 interface LateJoinerValues {
   name: string;
@@ -19,6 +22,7 @@ export function useLateJoinerForm() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const round = useOpenRound();
+  const { players } = useRoundPlayers(round);
   const obtainPlayer = useNamedPlayer();
   const runAction = useRoundAction();
   const { isPending, runTask } = usePendingTask();
@@ -32,6 +36,12 @@ export function useLateJoinerForm() {
   const disableDiscardGuard = useDiscardGuard(form.formState.dirtyFields.name === true);
 
   async function seatLateJoiner({ name, seatIndex, startingScoreText }: LateJoinerValues) {
+    // A deleted player keeps their seat under a name that the saved players no longer have.
+    const duplicate = findPlayerByName(players, name);
+    if (duplicate) {
+      const message = formatNameError(t, { code: "nameTaken", name: duplicate.name });
+      return form.setError("name", { message });
+    }
     const player = await obtainPlayer(name, round.seatOrder);
     if (player.isErr()) return form.setError("name", { message: player.error });
     const change = await runAction((latest) =>

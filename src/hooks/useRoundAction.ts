@@ -24,7 +24,7 @@ type RunRoundAction = (action: RoundAction, offer?: RestoreOffer) => Promise<Rou
  */
 export function useRoundAction(): RunRoundAction {
   const { t } = useTranslation();
-  const { applyAction } = useRoundCommands();
+  const { applyAction, getLatestRound } = useRoundCommands();
   const { getName } = useRoundPlayers(useOpenRound());
   const showNotSavedToast = useNotSavedToast();
   const requestConfirmation = useConfirmation();
@@ -39,6 +39,7 @@ export function useRoundAction(): RunRoundAction {
   }
 
   function offerRestore({ previous, current }: RoundChange, offer: RestoreOffer) {
+    if (getLatestRound() !== current) return;
     const restoreRound: RoundAction = (latest) => ok(latest === current ? previous : latest);
     showToast({
       message: offer.message,

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useFormContext, useFormState } from "react-hook-form";
+import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSavedPlayers } from "@/contexts/PlayersContext";
 import { useServices } from "@/contexts/ServicesContext";
@@ -20,10 +20,11 @@ export function useRoundStart() {
   const navigation = useNavigation();
   const { store, dialogs, ids, clock } = useServices();
   const { players } = useSavedPlayers();
-  const { getValues, setError, trigger } = useFormContext<SetupValues>();
+  const { control, getValues, setError, trigger } = useFormContext<SetupValues>();
   const { dirtyFields } = useFormState<SetupValues>();
   const { seatTypedName } = useSetupSeats();
   const { isPending, runTask } = usePendingTask();
+  const hasPendingName = useWatch({ control, name: "pendingNameKeys" }).length > 0;
   const showNotSavedToast = useNotSavedToast();
   const disableDiscardGuard = useDiscardGuard(dirtyFields.title === true);
 
@@ -39,7 +40,8 @@ export function useRoundStart() {
   }
 
   function buildRound(knownPlayers: Player[], autoSave: boolean): Round | null {
-    const { seatOrder, rateText, typedName, houseRules, title, ...values } = getValues();
+    const { seatOrder, rateText, typedName, pendingNameKeys, houseRules, title, ...values } =
+      getValues();
     const rate = parseRate(rateText);
     const dealerId = getFirstDealerId({ seatOrder, dealerId: values.dealerId });
     if (!rate || !dealerId) return null;
@@ -66,6 +68,8 @@ export function useRoundStart() {
   }
 
   async function validateAndStart() {
+    // A player who is still being written would be missing from the round.
+    if (getValues("pendingNameKeys").length > 0) return;
     const hasTypedName = getValues("typedName").trim() !== "";
     const typedPlayer = hasTypedName ? await seatTypedName() : null;
     if (hasTypedName && !typedPlayer) return;
@@ -79,5 +83,5 @@ export function useRoundStart() {
     if (round) await openRound(round);
   }
 
-  return { isStarting: isPending, startRound: () => runTask(validateAndStart) };
+  return { isStarting: isPending || hasPendingName, startRound: () => runTask(validateAndStart) };
 }

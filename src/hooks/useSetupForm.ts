@@ -11,6 +11,8 @@ export interface SetupValues extends Omit<RoundTemplate, "rateCents" | "rateDivi
   rateText: string;
   /** The text in the name field, before it becomes a seated player. */
   typedName: string;
+  /** The `getNameKey` of each submitted name whose player is still being written. */
+  pendingNameKeys: string[];
 }
 
 /** Without a choice, the last seat deals first, so that the first seat plays front. */
@@ -45,6 +47,7 @@ export function useSetupForm(template: RoundTemplate | undefined) {
       bierlachsLimit: values.bierlachsLimit ?? 501,
       rateText: formatDecimal(rateCents / rateDivisor),
       typedName: "",
+      pendingNameKeys: [],
     },
   });
 }

@@ -1,4 +1,5 @@
 import { useFormContext } from "react-hook-form";
+import { getNameKey } from "@/lib/players/playerName";
 import type { Player } from "@/lib/schema/player";
 import { useNamedPlayer } from "./useNamedPlayer";
 import type { SetupValues } from "./useSetupForm";
@@ -22,11 +23,18 @@ export function useSetupSeats() {
     setSeatOrder(getValues("seatOrder").filter((id) => id !== playerId));
   }
 
-  /** Clears the field at once, ready for the next name. Resolves to null if the name is rejected. */
+  /** Clears the field at once, ready for the next name. Resolves to null if nobody is seated. */
   async function seatTypedName(): Promise<Player | null> {
     const typedName = getValues("typedName");
     setValue("typedName", "");
+    const nameKey = getNameKey(typedName);
+    if (getValues("pendingNameKeys").includes(nameKey)) return null;
+    setValue("pendingNameKeys", [...getValues("pendingNameKeys"), nameKey]);
     const result = await obtainPlayer(typedName, getValues("seatOrder"));
+    setValue(
+      "pendingNameKeys",
+      getValues("pendingNameKeys").filter((key) => key !== nameKey),
+    );
     if (result.isErr()) {
       setValue("typedName", typedName);
       setError("typedName", { message: result.error });

@@ -2,7 +2,6 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 import { RoundHeaderActions } from "@/components/round/RoundHeaderActions";
 import { RoundHeaderTitle } from "@/components/round/RoundHeaderTitle";
-import { GameEntryScreen } from "@/screens/round/GameEntryScreen";
 import { HouseRulesScreen } from "@/screens/round/HouseRulesScreen";
 import { LateJoinerScreen } from "@/screens/round/LateJoinerScreen";
 import { RoundDetailsScreen } from "@/screens/round/RoundDetailsScreen";
@@ -39,7 +38,6 @@ export function RoundNavigator() {
         options={{ title: t("round.menu.seats") }}
       />
       <Stack.Group screenOptions={formOptions}>
-        <Stack.Screen name="GameEntry" component={GameEntryScreen} />
         <Stack.Screen
           name="RoundDetails"
           component={RoundDetailsScreen}

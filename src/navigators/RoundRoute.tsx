@@ -1,13 +1,15 @@
 import { okAsync } from "neverthrow";
 import { useState } from "react";
 import { StatusBar } from "react-native";
+import { RoundExitGuard } from "@/components/round/RoundExitGuard";
 import { RoundPlaceholder } from "@/components/round/RoundPlaceholder";
-import { UnsavedChangesGuard } from "@/components/round/UnsavedChangesGuard";
 import { CrashBoundary } from "@/components/storage/CrashBoundary";
+import { EntryProvider } from "@/contexts/EntryContext";
 import { RoundProvider } from "@/contexts/RoundContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { useKeepAwake } from "@/hooks/useKeepAwake";
 import { useStoreQuery } from "@/hooks/useStoreQuery";
+import { GameEntryOverlay } from "./GameEntryOverlay";
 import type { RootScreenProps } from "./paramLists";
 import { RoundNavigator } from "./RoundNavigator";
 
@@ -28,10 +30,14 @@ export function RoundRoute({ route: { params } }: RootScreenProps<"Round">) {
   return (
     <RoundProvider initialRound={result.value} isInitiallySaved={"roundId" in params}>
       <StatusBar barStyle="light-content" />
-      <UnsavedChangesGuard />
-      <CrashBoundary>
-        <RoundNavigator />
-      </CrashBoundary>
+      <EntryProvider>
+        <RoundExitGuard />
+        <CrashBoundary>
+          <GameEntryOverlay>
+            <RoundNavigator />
+          </GameEntryOverlay>
+        </CrashBoundary>
+      </EntryProvider>
     </RoundProvider>
   );
 }

@@ -1,6 +1,5 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { EntryTarget } from "@/lib/entry/entryTarget";
 import type { ImportSource } from "@/lib/import-export/importSource";
 import type { RoundTemplate } from "@/lib/round/roundTemplate";
 import type { Round } from "@/lib/schema/round";
@@ -32,7 +31,6 @@ export type NewRoundParamList = {
 
 export type RoundParamList = {
   Scores: undefined;
-  GameEntry: EntryTarget;
   Settlement: undefined;
   Statistics: undefined;
   HouseRules: undefined;

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { Image, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { ColorName } from "@/theme/themes";
@@ -18,7 +18,13 @@ function getInitials(name: string): string {
 }
 
 /** Shows the initials if `imageUri` is null or fails to load. */
-export function Avatar({ name, colorIndex, imageUri, size, ringColor }: AvatarProps) {
+export const Avatar = memo(function Avatar({
+  name,
+  colorIndex,
+  imageUri,
+  size,
+  ringColor,
+}: AvatarProps) {
   const [failedUri, setFailedUri] = useState<string | null>(null);
   return (
     <View aria-hidden style={styles.circle(size, colorIndex, ringColor)}>
@@ -36,7 +42,7 @@ export function Avatar({ name, colorIndex, imageUri, size, ringColor }: AvatarPr
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   circle: (size: number, colorIndex: number, ringColor: ColorName | undefined) => ({

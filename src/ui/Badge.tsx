@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { ColorName } from "@/theme/themes";
@@ -9,7 +10,11 @@ interface BadgeProps {
   color?: ColorName;
 }
 
-export function Badge({ label, fill = "accent", color = "onAccent" }: BadgeProps) {
+export const Badge = memo(function Badge({
+  label,
+  fill = "accent",
+  color = "onAccent",
+}: BadgeProps) {
   return (
     <View style={styles.badge(fill)}>
       <Text
@@ -23,7 +28,7 @@ export function Badge({ label, fill = "accent", color = "onAccent" }: BadgeProps
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   badge: (fill: ColorName) => ({

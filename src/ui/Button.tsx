@@ -5,6 +5,7 @@ import { Icon, type IconName } from "./Icon";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useIsSlow } from "./useIsSlow";
 
 type ButtonVariant =
   "primary" | "accent" | "outlined" | "danger" | "plain" | "plainDanger" | "round";
@@ -46,6 +47,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const color = VARIANTS[variant].content;
+  const isSlow = useIsSlow(isPending);
   return (
     <Touchable
       aria-label={detail ? `${label}, ${detail}` : label}
@@ -55,8 +57,8 @@ export function Button({
       style={[styles.button(variant), isDisabled && styles.disabled, style]}
     >
       <View style={styles.labelRow}>
-        {isPending && <Spinner label={label} color={color} />}
-        {icon && !isPending && <Icon name={icon} color={color} />}
+        {isSlow && <Spinner label={label} color={color} />}
+        {icon && !isSlow && <Icon name={icon} color={color} />}
         <Text size="headline" weight="semibold" color={color} align="center" style={styles.label}>
           {label}
         </Text>

@@ -5,7 +5,7 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { ScrollView } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -8,12 +8,24 @@ interface ScrollBodyProps {
   gap?: number;
   /** Keeps the end of the content in view when the keyboard opens or the content grows. */
   isPinnedToEnd?: boolean;
+  /** A new value scrolls back to the top. */
+  scrollResetKey?: object;
 }
 
 /** The scrolling content of a screen, with the screen margin. */
-export function ScrollBody({ children, gap = 4, isPinnedToEnd = false }: ScrollBodyProps) {
+export function ScrollBody({
+  children,
+  gap = 4,
+  isPinnedToEnd = false,
+  scrollResetKey,
+}: ScrollBodyProps) {
   const scrollView = useRef<ScrollView>(null);
   const scrollToEnd = isPinnedToEnd ? () => scrollView.current?.scrollToEnd() : undefined;
+
+  useEffect(() => {
+    if (scrollResetKey) scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <ScrollView
       ref={scrollView}

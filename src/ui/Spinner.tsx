@@ -14,7 +14,8 @@ export function Spinner({ label, color = "primary", size = "small" }: SpinnerPro
     <ActivityIndicator
       accessible
       role="progressbar"
-      aria-label={label}
+      // The native control ignores `aria-label`.
+      accessibilityLabel={label}
       color={theme.colors[color]}
       size={size}
     />

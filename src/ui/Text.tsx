@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { ColorName, Theme } from "@/theme/themes";
@@ -26,7 +27,7 @@ interface TextProps extends NativeTextProps {
   isNumeric?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   size = "body",
   weight = "regular",
   color = "text",
@@ -43,7 +44,7 @@ export function Text({
       style={[styles.text(fontSize, weight, color, align), isNumeric && styles.numeric, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   text: (fontSize: number, weight: FontWeight, color: ColorName, align: TextProps["align"]) => ({

@@ -13,7 +13,8 @@ export function Toggle({ label, isOn, isDisabled, onChange }: ToggleProps) {
   const { colors } = useUnistyles().theme;
   return (
     <Switch
-      aria-label={label}
+      // The native control ignores `aria-label`.
+      accessibilityLabel={label}
       value={isOn}
       disabled={isDisabled}
       onValueChange={onChange}

@@ -19,5 +19,5 @@ export function BannerLine({ label, children }: BannerLineProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { minWidth: 38, alignSelf: "flex-start", paddingTop: 3 },
+  label: { flexShrink: 0, minWidth: 38, alignSelf: "flex-start", paddingTop: 3 },
 });

@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { useEntryCommands } from "@/contexts/EntryContext";
 import { useOpenRound } from "@/contexts/RoundContext";
 import { useGameRemoval } from "@/hooks/useGameRemoval";
 import { useRoundPlayers } from "@/hooks/useRoundPlayers";
@@ -13,24 +13,21 @@ import { usePlayerSheet } from "./usePlayerSheet";
 /** The commands behind a row of the table or of the games list. */
 export function useGameCommands() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { openEntry } = useEntryCommands();
   const round = useOpenRound();
   const { getName } = useRoundPlayers(round);
   const showOptionSheet = useOptionSheet();
   const showPlayerSheet = usePlayerSheet();
   const { removeGame } = useGameRemoval();
 
-  const editGame = useStableCallback((game: Game) =>
-    navigation.navigate("GameEntry", { mode: "edit", gameId: game.id }),
-  );
+  const editGame = useStableCallback((game: Game) => openEntry({ mode: "edit", gameId: game.id }));
 
   function insertGameBefore(game: Game) {
     showPlayerSheet({
       title: t("round.gameMenu.insertDealerTitle"),
       playerIds: getGameDeal(round, game).activePlayerIds,
       selectedId: null,
-      onSelect: (dealerId) =>
-        navigation.navigate("GameEntry", { mode: "insert", beforeGameId: game.id, dealerId }),
+      onSelect: (dealerId) => openEntry({ mode: "insert", beforeGameId: game.id, dealerId }),
     });
   }
 

@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { useEntryCommands } from "@/contexts/EntryContext";
 import { useOpenRound } from "@/contexts/RoundContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { useRoundAction } from "@/hooks/useRoundAction";
@@ -15,7 +15,7 @@ import { usePlayerSheet } from "./usePlayerSheet";
 /** The commands behind the tiles and the table's names. */
 export function useSeatCommands() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { openEntry } = useEntryCommands();
   const { haptics } = useServices();
   const round = useOpenRound();
   const { getName } = useRoundPlayers(round);
@@ -60,7 +60,7 @@ export function useSeatCommands() {
     if (deal.isErr()) return showToast({ message: formatRoundError(t, deal.error, getName) });
     if (!deal.value.seatIds.includes(playerId)) return explainNotSeated(playerId);
     haptics.playSelection();
-    navigation.navigate("GameEntry", { mode: "record", declarerId: playerId });
+    openEntry({ mode: "record", declarerId: playerId });
   });
 
   return { chooseDealer, togglePlayerActive, selectDeclarer };

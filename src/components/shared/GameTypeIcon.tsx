@@ -1,3 +1,4 @@
+import { memo } from "react";
 import Svg, { Path } from "react-native-svg";
 import { useUnistyles } from "react-native-unistyles";
 import type { GameType } from "@/lib/schema/game";
@@ -13,7 +14,7 @@ interface GameTypeIconProps {
   color?: ColorName;
 }
 
-export function GameTypeIcon({ type, size, color }: GameTypeIconProps) {
+export const GameTypeIcon = memo(function GameTypeIcon({ type, size, color }: GameTypeIconProps) {
   const { colors } = useUnistyles().theme;
   if (type === "ramsch" || type === "passed") {
     const name = type === "ramsch" ? "layers" : "play-skip-forward";
@@ -32,4 +33,4 @@ export function GameTypeIcon({ type, size, color }: GameTypeIconProps) {
       )}
     </Svg>
   );
-}
+});

@@ -11,7 +11,10 @@ export function getNameKey(name: string): string {
   return name.trim().normalize("NFKC").toLowerCase().toUpperCase();
 }
 
-export function findPlayerByName(players: Player[], name: string): Player | undefined {
+export function findPlayerByName<Named extends Pick<Player, "name">>(
+  players: Named[],
+  name: string,
+): Named | undefined {
   const nameKey = getNameKey(name);
   return players.find((player) => getNameKey(player.name) === nameKey);
 }

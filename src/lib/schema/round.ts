@@ -3,7 +3,7 @@ import { idSchema, scoreSchema, timestampSchema } from "./common";
 import { gameSchema, specialRoundKindSchema } from "./game";
 import { playerNameSchema } from "./player";
 
-export const COUNTING_METHODS = ["classic", "seegerFabian", "plus", "minus", "bierlachs"] as const;
+export const COUNTING_METHODS = ["classic", "plus", "minus", "seegerFabian", "bierlachs"] as const;
 export const BIERLACHS_LIMITS = [301, 501] as const;
 export const RATE_DIVISORS = [10, 4, 2, 1] as const;
 export const SETTLEMENT_MODES = ["average", "pairwise", "gamesAttended"] as const;

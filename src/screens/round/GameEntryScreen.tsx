@@ -1,38 +1,42 @@
-import { useLayoutEffect, useState } from "react";
+import { memo, useCallback } from "react";
 import { CorrectionFields } from "@/components/round/entry/CorrectionFields";
 import { DeclarationFields } from "@/components/round/entry/DeclarationFields";
 import { EntryFooter } from "@/components/round/entry/EntryFooter";
-import { EntryHeaderTitle } from "@/components/round/entry/EntryHeaderTitle";
+import { EntryHeader } from "@/components/round/entry/EntryHeader";
 import { RamschFields } from "@/components/round/entry/RamschFields";
-import { RoundFrame } from "@/components/round/RoundFrame";
-import { useOpenRound } from "@/contexts/RoundContext";
-import { useEntryForm } from "@/hooks/useEntryForm";
-import { openEntryForm } from "@/lib/entry/entryTarget";
-import type { RoundScreenProps } from "@/navigators/paramLists";
-import { ScrollBody } from "@/ui";
+import { StatusBanner } from "@/components/round/StatusBanner";
+import { type EntrySession, useEntryCommands } from "@/contexts/EntryContext";
+import { useServices } from "@/contexts/ServicesContext";
+import type { EntryAction, EntryForm } from "@/lib/entry/entryForm";
+import { Screen, ScrollBody } from "@/ui";
 
-export function GameEntryScreen({ navigation, route }: RoundScreenProps<"GameEntry">) {
-  const target = route.params;
-  const round = useOpenRound();
-  // The form keeps its deal, although the round moves on while the game is being written.
-  const [initialForm] = useState(() => openEntryForm(round, target));
-  const { form, dispatch, pendingInput, submit } = useEntryForm(target, initialForm);
+interface GameEntryScreenProps {
+  session: EntrySession;
+  form: EntryForm;
+}
+
+export const GameEntryScreen = memo(function GameEntryScreen({
+  session,
+  form,
+}: GameEntryScreenProps) {
+  const { haptics } = useServices();
+  const { changeForm } = useEntryCommands();
+  const { target, initialForm } = session;
   const { kind, declarerId, deal } = form;
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerTitle: () => (
-        <EntryHeaderTitle kind={kind} declarerId={declarerId} deal={deal} dispatch={dispatch} />
-      ),
-    });
-  }, [navigation, kind, declarerId, deal, dispatch]);
+  const dispatch = useCallback(
+    (action: EntryAction) => {
+      haptics.playSelection();
+      changeForm(action);
+    },
+    [haptics, changeForm],
+  );
 
   return (
-    <RoundFrame
-      hasFooterSurface
-      footer={<EntryFooter form={form} pendingInput={pendingInput} onSubmit={submit} />}
-    >
-      <ScrollBody gap={3}>
+    <Screen hasFooterSurface footer={<EntryFooter session={session} form={form} />}>
+      <EntryHeader kind={kind} declarerId={declarerId} deal={deal} dispatch={dispatch} />
+      <StatusBanner />
+      <ScrollBody gap={3} scrollResetKey={session}>
         {target.mode !== "record" && (
           <CorrectionFields target={target} form={form} dispatch={dispatch} />
         )}
@@ -46,6 +50,6 @@ export function GameEntryScreen({ navigation, route }: RoundScreenProps<"GameEnt
           />
         )}
       </ScrollBody>
-    </RoundFrame>
+    </Screen>
   );
-}
+});

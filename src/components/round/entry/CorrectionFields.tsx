@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { useOpenRound } from "@/contexts/RoundContext";
@@ -22,7 +21,7 @@ export function CorrectionFields({ target, form, dispatch }: CorrectionFieldsPro
   const showPlayerSheet = usePlayerSheet();
   const { deal } = form;
   const gameId = target.mode === "edit" ? target.gameId : target.beforeGameId;
-  const [gameNumber] = useState(() => round.games.findIndex(({ id }) => id === gameId) + 1);
+  const gameNumber = round.games.findIndex(({ id }) => id === gameId) + 1;
 
   function chooseDealer() {
     showPlayerSheet({

@@ -9,9 +9,9 @@ import { getNormalGameInput } from "@/lib/entry/entryForm";
 import { computeRoleDeltas } from "@/lib/scoring/countingMethods";
 import { computeGameValue } from "@/lib/scoring/gameValue";
 import { Button, Row, Text } from "@/ui";
-import type { EntryFooterProps } from "./types";
+import type { ResultFooterProps } from "./types";
 
-export function DeclarationFooter({ form, pendingInput, onSubmit }: EntryFooterProps) {
+export function DeclarationFooter({ form, pendingInput, onSubmit }: ResultFooterProps) {
   const { t } = useTranslation();
   const round = useOpenRound();
   const { getName } = useRoundPlayers(round);

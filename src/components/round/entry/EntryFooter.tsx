@@ -1,19 +1,28 @@
 import { useTranslation } from "react-i18next";
+import type { EntrySession } from "@/contexts/EntryContext";
+import { useEntrySubmission } from "@/hooks/useEntrySubmission";
+import type { EntryForm } from "@/lib/entry/entryForm";
 import { DeclarationFooter } from "./DeclarationFooter";
 import { RamschFooter } from "./RamschFooter";
 import { SaveFooter } from "./SaveFooter";
-import type { EntryFooterProps } from "./types";
 
-export function EntryFooter(props: EntryFooterProps) {
+interface EntryFooterProps {
+  session: EntrySession;
+  form: EntryForm;
+}
+
+export function EntryFooter({ session, form }: EntryFooterProps) {
   const { t } = useTranslation();
-  if (props.form.kind === "normal") return <DeclarationFooter {...props} />;
-  if (props.form.kind === "ramsch") return <RamschFooter {...props} />;
+  const { pendingInput, submit } = useEntrySubmission(session, form.deal);
+  const props = { form, pendingInput, onSubmit: submit };
+  if (form.kind === "normal") return <DeclarationFooter {...props} />;
+  if (form.kind === "ramsch") return <RamschFooter {...props} />;
   return (
     <SaveFooter
       result={t("round.passedIn")}
       explanation={t("entry.passedNote")}
-      isPending={props.pendingInput !== null}
-      onSave={() => props.onSubmit({ kind: "passed" })}
+      isPending={pendingInput !== null}
+      onSave={() => submit({ kind: "passed" })}
     />
   );
 }

@@ -9,7 +9,7 @@ import { Icon, Text, Touchable } from "@/ui";
 import { usePlayerSheet } from "../usePlayerSheet";
 import type { DispatchEntryAction } from "./types";
 
-interface EntryHeaderTitleProps extends Pick<EntryForm, "kind" | "declarerId" | "deal"> {
+export interface EntryHeaderTitleProps extends Pick<EntryForm, "kind" | "declarerId" | "deal"> {
   dispatch: DispatchEntryAction;
 }
 

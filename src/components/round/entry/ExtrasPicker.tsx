@@ -1,11 +1,11 @@
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useOpenRound } from "@/contexts/RoundContext";
 import { canBeOverbid, isTrumpGame, listOverbids } from "@/lib/scoring/gameValue";
 import type { Modifier } from "@/lib/scoring/types";
-import { Chip, Section, useOptionSheet } from "@/ui";
-import { ModifierChip } from "./ModifierChip";
+import { Chip, Section, useOptionSheet, ValueChip } from "@/ui";
 import type { EntrySectionProps } from "./types";
 
 const NULL_MODIFIERS: Modifier[] = ["contra", "re"];
@@ -29,6 +29,11 @@ export function ExtrasPicker({ form, dispatch }: EntrySectionProps) {
   const { bid } = declaration;
   const isTrump = isTrumpGame(declaration.type);
 
+  const toggleModifier = useCallback(
+    (modifier: Modifier) => dispatch({ type: "toggleModifier", modifier }),
+    [dispatch],
+  );
+
   function toggleOverbid() {
     if (bid) return dispatch({ type: "selectBid", bid: undefined });
     const options = listOverbids(declaration).map((overbid) => ({
@@ -42,12 +47,14 @@ export function ExtrasPicker({ form, dispatch }: EntrySectionProps) {
     <Section title={t("entry.extras")}>
       <View style={styles.grid}>
         {(isTrump ? TRUMP_MODIFIERS : NULL_MODIFIERS).map((modifier) => (
-          <ModifierChip
+          <ValueChip
             key={modifier}
-            modifier={modifier}
+            role="checkbox"
+            label={t(`skat.modifiers.${modifier}`)}
+            value={modifier}
             isSelected={declaration[modifier]}
-            isFixed={replacesRamsch && modifier === "hand"}
-            dispatch={dispatch}
+            isDisabled={replacesRamsch && modifier === "hand"}
+            onSelect={toggleModifier}
             style={chipStyle}
           />
         ))}

@@ -1,9 +1,9 @@
-import { memo } from "react";
+import { memo, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { type DeclaredGameType, NULL_GAME_TYPES, TRUMP_GAME_TYPES } from "@/lib/schema/game";
-import { Chip } from "@/ui";
+import { ValueChip } from "@/ui";
 import { TrumpTypeButton } from "./TrumpTypeButton";
 import type { DispatchEntryAction } from "./types";
 
@@ -17,6 +17,16 @@ export const GameTypePicker = memo(function GameTypePicker({
   dispatch,
 }: GameTypePickerProps) {
   const { t } = useTranslation();
+  const selectType = useCallback(
+    (gameType: DeclaredGameType | "ramsch") =>
+      dispatch(
+        gameType === "ramsch"
+          ? { type: "selectKind", kind: gameType }
+          : { type: "selectGameType", gameType },
+      ),
+    [dispatch],
+  );
+
   return (
     <View role="radiogroup" aria-label={t("entry.gameType")} style={styles.picker}>
       <View style={styles.row}>
@@ -25,7 +35,7 @@ export const GameTypePicker = memo(function GameTypePicker({
             key={gameType}
             gameType={gameType}
             isSelected={gameType === selectedType}
-            dispatch={dispatch}
+            onSelect={selectType}
           />
         ))}
       </View>
@@ -33,19 +43,21 @@ export const GameTypePicker = memo(function GameTypePicker({
         {NULL_GAME_TYPES.map((gameType) => {
           const label = t(`skat.types.${gameType}`);
           return (
-            <Chip
+            <ValueChip
               key={gameType}
+              value={gameType}
               label={label.replace(/ (?=\S+$)/, "\n")}
               accessibilityLabel={label}
               isSelected={gameType === selectedType}
-              onPress={() => dispatch({ type: "selectGameType", gameType })}
+              onSelect={selectType}
               style={styles.chip}
             />
           );
         })}
-        <Chip
+        <ValueChip
+          value="ramsch"
           label={t("skat.types.ramsch")}
-          onPress={() => dispatch({ type: "selectKind", kind: "ramsch" })}
+          onSelect={selectType}
           style={styles.chip}
         />
       </View>

@@ -1,7 +1,7 @@
-import { memo } from "react";
+import { memo, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
-import { Chip, Row, Text, useOptionSheet } from "@/ui";
+import { Chip, Row, Text, useOptionSheet, ValueChip } from "@/ui";
 import type { DispatchEntryAction } from "./types";
 
 const CHIP_COUNTS = [1, 2, 3, 4];
@@ -25,8 +25,10 @@ export const MatadorRow = memo(function MatadorRow({
   const showOptionSheet = useOptionSheet();
   const side = withMatadors ? "with" : "without";
   const formatLabel = (matadors: number | string) => t(`skat.notation.${side}`, { matadors });
-  const selectCount = (matadors: number) =>
-    dispatch({ type: "selectMatadors", matadors, withMatadors });
+  const selectCount = useCallback(
+    (matadors: number) => dispatch({ type: "selectMatadors", matadors, withMatadors }),
+    [dispatch, withMatadors],
+  );
   const isSheetCountSelected = selectedCount !== null && SHEET_COUNTS.includes(selectedCount);
   const sheetLabel = isSheetCountSelected ? `${selectedCount}` : t("entry.moreMatadors");
 
@@ -45,13 +47,14 @@ export const MatadorRow = memo(function MatadorRow({
         {t(`entry.${side}`)}
       </Text>
       {CHIP_COUNTS.map((count) => (
-        <Chip
+        <ValueChip
           key={count}
+          value={count}
           size="headline"
           label={`${count}`}
           accessibilityLabel={formatLabel(count)}
           isSelected={count === selectedCount}
-          onPress={() => selectCount(count)}
+          onSelect={selectCount}
           style={styles.chip}
         />
       ))}

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useEntryState } from "@/contexts/EntryContext";
 import { useOpenRound } from "@/contexts/RoundContext";
 import { useRoundPlayers } from "@/hooks/useRoundPlayers";
 import { EMPTY_RAMSCH_DRAFT, type RamschDraft, resolveRamschDraft } from "@/lib/entry/ramschDraft";
@@ -17,6 +18,7 @@ export function RamschFields({ form, dispatch }: EntrySectionProps) {
   const { t } = useTranslation();
   const round = useOpenRound();
   const { getPlayer } = useRoundPlayers(round);
+  const isOpen = useEntryState()?.isOpen;
   const { ramsch: draft, deal } = form;
   const resolved = resolveRamschDraft(draft, deal.seatIds);
   const changeDraft = (changes: Partial<RamschDraft>) =>
@@ -28,6 +30,9 @@ export function RamschFields({ form, dispatch }: EntrySectionProps) {
     const label = t(durchmarsch ? "entry.ramsch.durchmarsch" : "entry.ramsch.loses", { value });
     return { value: durchmarsch, label };
   }
+
+  // The inputs mount at each opening, so that the first one takes the focus only then.
+  if (!isOpen) return null;
 
   return (
     <>

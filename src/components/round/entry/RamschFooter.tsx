@@ -7,9 +7,9 @@ import { formatNameList, shortenName } from "@/i18n/roundText";
 import { resolveRamschDraft } from "@/lib/entry/ramschDraft";
 import { scoreGame } from "@/lib/scoring/scoreGame";
 import { SaveFooter } from "./SaveFooter";
-import type { EntryFooterProps } from "./types";
+import type { ResultFooterProps } from "./types";
 
-export function RamschFooter({ form, pendingInput, onSubmit }: EntryFooterProps) {
+export function RamschFooter({ form, pendingInput, onSubmit }: ResultFooterProps) {
   const { t } = useTranslation();
   const round = useOpenRound();
   const { getName } = useRoundPlayers(round);

@@ -5,18 +5,17 @@ import { GameTypeIcon } from "@/components/shared/GameTypeIcon";
 import type { TrumpGameType } from "@/lib/schema/game";
 import { BASE_VALUES } from "@/lib/scoring/gameValue";
 import { Text, Touchable } from "@/ui";
-import type { DispatchEntryAction } from "./types";
 
 interface TrumpTypeButtonProps {
   gameType: TrumpGameType;
   isSelected: boolean;
-  dispatch: DispatchEntryAction;
+  onSelect: (gameType: TrumpGameType) => void;
 }
 
 export const TrumpTypeButton = memo(function TrumpTypeButton({
   gameType,
   isSelected,
-  dispatch,
+  onSelect,
 }: TrumpTypeButtonProps) {
   const { t } = useTranslation();
   const label = t(`skat.types.${gameType}`);
@@ -30,7 +29,7 @@ export const TrumpTypeButton = memo(function TrumpTypeButton({
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      onPress={() => dispatch({ type: "selectGameType", gameType })}
+      onPress={() => onSelect(gameType)}
       style={styles.button(isSelected)}
     >
       <GameTypeIcon type={gameType} size={26} color={isSelected ? "onPrimary" : undefined} />

@@ -8,7 +8,7 @@ export interface EntrySectionProps {
   dispatch: DispatchEntryAction;
 }
 
-export interface EntryFooterProps {
+export interface ResultFooterProps {
   form: EntryForm;
   /** The input that is being written. */
   pendingInput: GameInput | null;

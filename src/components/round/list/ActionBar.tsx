@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
+import { useEntryCommands } from "@/contexts/EntryContext";
 import { useOpenRound } from "@/contexts/RoundContext";
 import { useDoubleTapLock } from "@/hooks/useDoubleTapLock";
 import { useGameRemoval } from "@/hooks/useGameRemoval";
@@ -16,6 +17,7 @@ export function ActionBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const round = useOpenRound();
+  const { openEntry } = useEntryCommands();
   const isLocked = useDoubleTapLock();
   const submitGame = useGameSubmission();
   const playAgain = usePlayAgain();
@@ -62,7 +64,7 @@ export function ActionBar() {
             isAccented={deal?.ramschRound}
             isUnavailable={!deal}
             isLocked={isLocked}
-            onPress={() => navigation.navigate("GameEntry", { mode: "record" })}
+            onPress={() => openEntry({ mode: "record" })}
           />
           <ActionButton
             label={t("round.setDealer")}

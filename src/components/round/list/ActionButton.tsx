@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native-unistyles";
-import { Icon, type IconName, Spinner, Text, Touchable } from "@/ui";
+import { Icon, type IconName, Spinner, Text, Touchable, useIsSlow } from "@/ui";
 
 interface ActionButtonProps {
   label: string;
@@ -23,6 +23,7 @@ export function ActionButton({
   onPress,
 }: ActionButtonProps) {
   const color = isAccented ? "onAccent" : "onRound";
+  const isSlow = useIsSlow(isPending);
   return (
     <Touchable
       aria-label={label}
@@ -31,7 +32,7 @@ export function ActionButton({
       onPress={onPress}
       style={[styles.button(isAccented), isUnavailable && styles.unavailable]}
     >
-      {isPending ? <Spinner label={label} color={color} /> : <Icon name={icon} color={color} />}
+      {isSlow ? <Spinner label={label} color={color} /> : <Icon name={icon} color={color} />}
       <Text
         size="caption"
         weight="semibold"

@@ -1,0 +1,18 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { useEntryCancellation } from "@/hooks/useEntryCancellation";
+import { IconButton } from "@/ui";
+
+export const EntryCloseButton = memo(function EntryCloseButton() {
+  const { t } = useTranslation();
+  const cancelEntry = useEntryCancellation();
+  return (
+    <IconButton
+      icon="close"
+      size={26}
+      color="onRound"
+      label={t("common.close")}
+      onPress={cancelEntry}
+    />
+  );
+});

@@ -1,0 +1,79 @@
+import { createContext, type ReactNode, useContext, useMemo, useState } from "react";
+import { type EntryAction, type EntryForm, reduceEntryForm } from "@/lib/entry/entryForm";
+import { type EntryTarget, openEntryForm } from "@/lib/entry/entryTarget";
+import { getNextDeal } from "@/lib/round/deals";
+import type { Round } from "@/lib/schema/round";
+import { useRoundCommands } from "./RoundContext";
+import { useRequiredContext } from "./useRequiredContext";
+
+/** One opening of Game entry. */
+export interface EntrySession {
+  target: EntryTarget;
+  /** The round at the time of opening. The form keeps showing it while its game is written. */
+  round: Round;
+  initialForm: EntryForm;
+}
+
+interface EntryState {
+  /** The open session, or else the last one. */
+  session: EntrySession;
+  form: EntryForm;
+  isOpen: boolean;
+}
+
+interface EntryCommands {
+  openEntry: (target: EntryTarget) => void;
+  changeForm: (action: EntryAction) => void;
+  /** Does nothing if another session has been opened since. */
+  closeEntry: (session: EntrySession) => void;
+}
+
+const EntryCommandsContext = createContext<EntryCommands | null>(null);
+const EntryStateContext = createContext<EntryState | null>(null);
+
+function createEntryState(round: Round, target: EntryTarget, isOpen: boolean): EntryState {
+  const form = openEntryForm(round, target);
+  return { session: { target, round, initialForm: form }, form, isOpen };
+}
+
+/** A closed form for the next game, so that the screen is mounted before the first tap. */
+function createPreloadedState(round: Round): EntryState | null {
+  return getNextDeal(round)
+    .map(({ seatIds }) =>
+      createEntryState(round, { mode: "record", declarerId: seatIds[0] }, false),
+    )
+    .unwrapOr(null);
+}
+
+interface EntryProviderProps {
+  children: ReactNode;
+}
+
+export function EntryProvider({ children }: EntryProviderProps) {
+  const { getLatestRound } = useRoundCommands();
+  const [state, setState] = useState(() => createPreloadedState(getLatestRound()));
+  const commands = useMemo<EntryCommands>(
+    () => ({
+      openEntry: (target) => setState(createEntryState(getLatestRound(), target, true)),
+      changeForm: (action) =>
+        setState((last) => last && { ...last, form: reduceEntryForm(last.form, action) }),
+      closeEntry: (session) =>
+        setState((last) => (last?.session === session ? { ...last, isOpen: false } : last)),
+    }),
+    [getLatestRound],
+  );
+  return (
+    <EntryCommandsContext value={commands}>
+      <EntryStateContext value={state}>{children}</EntryStateContext>
+    </EntryCommandsContext>
+  );
+}
+
+export function useEntryCommands(): EntryCommands {
+  return useRequiredContext(EntryCommandsContext, "EntryCommandsContext");
+}
+
+/** Null until Game entry is first opened, if the round has no next deal. */
+export function useEntryState(): EntryState | null {
+  return useContext(EntryStateContext);
+}
