@@ -74,9 +74,15 @@ export async function pressElement(element) {
   await waitUntilSettled();
 }
 
+/** The test renderer draws the buttons of a header that the native stack hides. */
+function isInHiddenHeader(element) {
+  return element !== null && (element.props.hidden === true || isInHiddenHeader(element.parent));
+}
+
 /** Presses the control with the accessible `name`. The last match is the one on top. */
 export function press(name, role = /^(button|radio|checkbox|tab)$/) {
-  return pressElement(screen.getAllByRole(role, { name }).at(-1));
+  const controls = screen.getAllByRole(role, { name });
+  return pressElement(controls.filter((control) => !isInHiddenHeader(control)).at(-1));
 }
 
 /** Replaces the text of the input with the accessibility label `label`. */

@@ -21,4 +21,13 @@ jest.mock("react-native/Libraries/Modal/Modal", () => {
   return { __esModule: true, default: Modal };
 });
 
+// react-native-draggable-flatlist reads the deprecated `InteractionManager` whenever its data changes.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => {
+  const warnOnce = jest.requireActual("react-native/Libraries/Utilities/warnOnce").default;
+  return {
+    __esModule: true,
+    default: (key, message) => key !== "interaction-manager-deprecated" && warnOnce(key, message),
+  };
+});
+
 require("react-native-reanimated").setUpTests();
