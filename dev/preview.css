@@ -32,3 +32,9 @@ textarea {
     contain: strict;
   }
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(> input[role="switch"]) > div:nth-child(2) {
+  /* biome-ignore lint/complexity/noImportantStyles: the thumb's colour is an inline style. */
+  background-color: #fff !important;
+}

@@ -3,6 +3,7 @@ import { type EntryAction, type EntryForm, reduceEntryForm } from "@/lib/entry/e
 import { type EntryTarget, openEntryForm } from "@/lib/entry/entryTarget";
 import { getNextDeal } from "@/lib/round/deals";
 import type { Round } from "@/lib/schema/round";
+import type { GameInput } from "@/lib/scoring/types";
 import { useRoundCommands } from "./RoundContext";
 import { useRequiredContext } from "./useRequiredContext";
 
@@ -18,13 +19,16 @@ interface EntryState {
   /** The open session, or else the last one. */
   session: EntrySession;
   form: EntryForm;
+  /** The input that is being written. */
+  pendingInput: GameInput | null;
   isOpen: boolean;
 }
 
 interface EntryCommands {
   openEntry: (target: EntryTarget) => void;
   changeForm: (action: EntryAction) => void;
-  /** Does nothing if another session has been opened since. */
+  /** This and `closeEntry` do nothing if another session has been opened since. */
+  setPendingInput: (session: EntrySession, input: GameInput | null) => void;
   closeEntry: (session: EntrySession) => void;
 }
 
@@ -33,7 +37,7 @@ const EntryStateContext = createContext<EntryState | null>(null);
 
 function createEntryState(round: Round, target: EntryTarget, isOpen: boolean): EntryState {
   const form = openEntryForm(round, target);
-  return { session: { target, round, initialForm: form }, form, isOpen };
+  return { session: { target, round, initialForm: form }, form, pendingInput: null, isOpen };
 }
 
 /** A closed form for the next game, so that the screen is mounted before the first tap. */
@@ -57,8 +61,12 @@ export function EntryProvider({ children }: EntryProviderProps) {
       openEntry: (target) => setState(createEntryState(getLatestRound(), target, true)),
       changeForm: (action) =>
         setState((last) => last && { ...last, form: reduceEntryForm(last.form, action) }),
+      setPendingInput: (session, pendingInput) =>
+        setState((last) => (last?.session === session ? { ...last, pendingInput } : last)),
       closeEntry: (session) =>
-        setState((last) => (last?.session === session ? { ...last, isOpen: false } : last)),
+        setState((last) =>
+          last?.session === session ? { ...last, pendingInput: null, isOpen: false } : last,
+        ),
     }),
     [getLatestRound],
   );

@@ -1,5 +1,6 @@
 import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { AppState } from "react-native";
 import { useServices } from "@/contexts/ServicesContext";
 import { useSavedSettings } from "@/contexts/SettingsContext";
 import { resolveLocale } from "@/i18n/createI18n";
@@ -17,7 +18,13 @@ export function useAppliedSettings(): void {
   }, [appearance, theme]);
 
   useLayoutEffect(() => {
-    const resolvedLocale = resolveLocale(language, locale.getLanguageTags());
-    if (resolvedLocale !== i18n.language) i18n.changeLanguage(resolvedLocale);
+    function applyLocale() {
+      const resolvedLocale = resolveLocale(language, locale.getLanguageTags());
+      if (resolvedLocale !== i18n.language) i18n.changeLanguage(resolvedLocale);
+    }
+    applyLocale();
+    // Android keeps the app running when the phone's language changes.
+    const subscription = AppState.addEventListener("change", applyLocale);
+    return () => subscription.remove();
   }, [i18n, locale, language]);
 }

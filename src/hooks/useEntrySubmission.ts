@@ -1,24 +1,21 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { type EntrySession, useEntryCommands } from "@/contexts/EntryContext";
 import type { Deal, GameInput } from "@/lib/scoring/types";
 import { useGameSubmission } from "./useGameSubmission";
 
-/** Writes the game of `session` once, and then closes Game entry. */
+/** Returns a function that writes the game of `session` once, and then closes Game entry. */
 export function useEntrySubmission(session: EntrySession, deal: Deal) {
-  const { closeEntry } = useEntryCommands();
+  const { setPendingInput, closeEntry } = useEntryCommands();
   const submitGame = useGameSubmission();
-  const [pending, setPending] = useState<{ session: EntrySession; input: GameInput } | null>(null);
-  // The second tap of a double tap can arrive before React renders `pending`.
+  // The second tap of a double tap can arrive before React renders the pending state.
   const submittedSession = useRef<EntrySession | null>(null);
 
-  async function submit(input: GameInput) {
+  return async (input: GameInput) => {
     if (submittedSession.current === session) return;
     submittedSession.current = session;
-    setPending({ session, input });
-    if (await submitGame(session.target, input, deal)) closeEntry(session);
-    else submittedSession.current = null;
-    setPending((last) => (last?.session === session ? null : last));
-  }
-
-  return { pendingInput: pending?.session === session ? pending.input : null, submit };
+    setPendingInput(session, input);
+    if (await submitGame(session.target, input, deal)) return closeEntry(session);
+    submittedSession.current = null;
+    setPendingInput(session, null);
+  };
 }

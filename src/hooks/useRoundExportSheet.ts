@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/contexts/ServicesContext";
-import { formatMethod, formatRoundTitle } from "@/i18n/roundText";
+import { formatRoundDetails, formatRoundTitle } from "@/i18n/roundText";
 import type { RoundSummary } from "@/lib/schema/roundSummary";
 import type { RoundListing } from "@/services/store/types";
 import { type SheetOption, showToast, useOptionSheet } from "@/ui";
@@ -18,14 +18,9 @@ export function useRoundExportSheet(): () => void {
   const { exportRound } = useRoundExport();
 
   function buildOption(summary: RoundSummary): SheetOption {
-    const details = [
-      summary.title && formatters.formatDate(summary.createdAt),
-      formatMethod(t, summary),
-      t("common.gameCount", { count: summary.gameCount }),
-    ];
     return {
       label: formatRoundTitle(formatters, summary),
-      description: details.filter(Boolean).join(" · "),
+      description: formatRoundDetails(t, formatters, summary),
       icon: "document-outline",
       onSelect: () => store.loadRound(summary.id).match(exportRound, showNotReadToast),
     };

@@ -59,3 +59,23 @@ export function shortenName(name: string): string {
     .join("")
     .trimEnd()}…`;
 }
+
+/** "8 Jan 2027 · Seeger-Fabian". The date is left out if it is already the round's title. */
+export function formatRoundSubtitle(
+  t: TFunction,
+  { formatDate }: Formatters,
+  round: Pick<Round, "title" | "createdAt" | "method" | "bierlachsLimit">,
+): string {
+  const method = formatMethod(t, round);
+  return round.title ? `${formatDate(round.createdAt)} · ${method}` : method;
+}
+
+/** "8 Jan 2027 · Seeger-Fabian · 12 games". */
+export function formatRoundDetails(
+  t: TFunction,
+  formatters: Formatters,
+  summary: RoundSummary,
+): string {
+  const gameCount = t("common.gameCount", { count: summary.gameCount });
+  return `${formatRoundSubtitle(t, formatters, summary)} · ${gameCount}`;
+}

@@ -22,7 +22,7 @@ export const Badge = memo(function Badge({
         weight="semibold"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
       >
         {label}
       </Text>

@@ -59,12 +59,19 @@ export function Button({
       <View style={styles.labelRow}>
         {isSlow && <Spinner label={label} color={color} />}
         {icon && !isSlow && <Icon name={icon} color={color} />}
-        <Text size="headline" weight="semibold" color={color} align="center" style={styles.label}>
+        <Text
+          size="headline"
+          weight="semibold"
+          color={color}
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
       {detail && (
-        <Text size="footnote" color={color} align="center" numberOfLines={2}>
+        <Text size="footnote" color={color} align="center" maxFontSizeMultiplier={1.1}>
           {detail}
         </Text>
       )}

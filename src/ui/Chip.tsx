@@ -49,6 +49,7 @@ export function Chip({
         color={isSelected ? "onPrimary" : "text"}
         align="center"
         numberOfLines={maxLineCount}
+        maxFontSizeMultiplier={1.3}
         style={styles.label}
       >
         {label}

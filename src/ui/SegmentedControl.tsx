@@ -27,7 +27,11 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onSelect(value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text weight="semibold" color={isSelected ? "roundBackground" : "onRoundSecondary"}>
+            <Text
+              weight="semibold"
+              maxFontSizeMultiplier={1.3}
+              color={isSelected ? "roundBackground" : "onRoundSecondary"}
+            >
               {label}
             </Text>
           </Touchable>

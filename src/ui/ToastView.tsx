@@ -18,8 +18,13 @@ export function ToastView({ content, clearance }: ToastViewProps) {
   const { message, icon = "information-circle-outline", action } = content;
   return (
     <Row testID="toast" gap={0} style={styles.toast(clearance)}>
-      <Icon name={icon} size={22} color="onInverseSurface" />
-      <Text size="footnote" color="onInverseSurface" style={styles.message}>
+      {!action && <Icon name={icon} size={22} color="onInverseSurface" />}
+      <Text
+        size="footnote"
+        color="onInverseSurface"
+        maxFontSizeMultiplier={1.3}
+        style={styles.message(!action)}
+      >
         {message}
       </Text>
       {action && (
@@ -30,7 +35,13 @@ export function ToastView({ content, clearance }: ToastViewProps) {
             action.onPress();
           }}
         >
-          <Text size="footnote" weight="bold" color="inversePrimary" align="center">
+          <Text
+            size="footnote"
+            weight="bold"
+            color="inversePrimary"
+            align="center"
+            maxFontSizeMultiplier={1.15}
+          >
             {action.label}
           </Text>
         </Touchable>
@@ -57,7 +68,11 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.inverseSurface,
     boxShadow: "0 4px 16px rgba(0, 0, 0, 0.3)",
   }),
-  message: { flex: 1, paddingLeft: theme.space(3), paddingVertical: theme.space(2.5) },
+  message: (hasIcon: boolean) => ({
+    flex: 1,
+    paddingLeft: theme.space(hasIcon ? 3 : 0),
+    paddingVertical: theme.space(2.5),
+  }),
   action: {
     minHeight: theme.minTouchSize,
     minWidth: theme.minTouchSize,

@@ -27,6 +27,13 @@ function buildQueuedRound(kind, options = {}) {
 }
 
 describe("a Bock round", () => {
+  test("doubles a passed deal that is edited into a game", async () => {
+    await renderRound(recordGames(buildQueuedRound("bock"), PASSED));
+    await selectGameOption(1, "Edit game");
+    await pressInOrder("A", "Clubs", /^Won/);
+    expect(await readTotals()).toEqual({ A: 48, B: 0, C: 0 });
+  });
+
   test("started by hand doubles the value but not the bonus", async () => {
     await renderRound(buildRound());
     await pressInOrder("More", "Start a Bock round");

@@ -11,6 +11,7 @@ import {
   readStoredRound,
   releaseWrites,
   restartRound,
+  typeCardPoints,
 } from "@test/roundSteps";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
@@ -41,6 +42,15 @@ describe("with auto-save on", () => {
     expect(app.services.haptics.playSuccess).not.toHaveBeenCalled();
     await releaseWrites(app);
     expect(getShownTotals().A).toBe(98);
+  });
+
+  test("closing a Ramsch that is being written does not offer to discard it", async () => {
+    const app = await renderRound(buildRound());
+    await press("Ramsch");
+    await typeCardPoints({ A: 70, B: 30 });
+    app.storage.holdWrites();
+    await pressInOrder("Save", "Close");
+    expect(app.getDialog()).toBeUndefined();
   });
 
   test("Won, then Won and Lost during the write, records one game", async () => {

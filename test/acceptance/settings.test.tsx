@@ -1,5 +1,6 @@
 import { press, renderApp, typeText, waitUntilSettled } from "@test/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
 async function renderSettings(options = {}) {
   const app = await renderApp(options);
@@ -95,6 +96,16 @@ describe("the language", () => {
     await renderApp({ languageTags: ["de-AT"] });
     await press("Einstellungen");
     expect(getRow("Sprache, System")).toBeOnTheScreen();
+  });
+
+  test("follows a change of the phone's language when the app returns to the foreground", async () => {
+    const languageTags = ["en-GB"];
+    await renderApp({ languageTags });
+    languageTags.unshift("de-DE");
+    act(() => {
+      for (const [, listener] of AppState.addEventListener.mock.calls) listener("active");
+    });
+    expect(screen.getByText("Noch keine Runden")).toBeOnTheScreen();
   });
 
   test("can be overridden without a restart", async () => {

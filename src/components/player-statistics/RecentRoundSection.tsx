@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "@/hooks/useFormatters";
-import { formatMethod, formatRoundTitle } from "@/i18n/roundText";
+import { formatRoundSubtitle, formatRoundTitle } from "@/i18n/roundText";
 import { formatPoints } from "@/i18n/settlementText";
 import type { RecentRound } from "@/lib/statistics/playerStatistics";
 import { Card, ListRow, Section } from "@/ui";
@@ -16,13 +16,12 @@ export function RecentRoundSection({ rounds }: RecentRoundSectionProps) {
   const formatters = useFormatters();
 
   function formatSubtitle(round: RecentRound): string {
-    const { title, createdAt, rank, playerCount, total } = round;
-    const details = [title && formatters.formatDate(createdAt), formatMethod(t, round)];
+    const { rank, playerCount, total } = round;
     const result =
       rank === null
         ? [t("skat.results.noGames")]
         : [t("statistics.player.rank", { rank, playerCount }), formatPoints(t, round, total)];
-    return [details, result].map((parts) => parts.filter(Boolean).join(" · ")).join("\n");
+    return `${formatRoundSubtitle(t, formatters, round)}\n${result.join(" · ")}`;
   }
 
   return (

@@ -6,7 +6,12 @@ import { getResultIcon } from "@/components/shared/getResultIcon";
 import { PlayerAvatar } from "@/components/shared/PlayerAvatar";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useRoundPlayers } from "@/hooks/useRoundPlayers";
-import { formatMethod, formatRoundResult, formatRoundTitle } from "@/i18n/roundText";
+import {
+  formatRoundDetails,
+  formatRoundResult,
+  formatRoundTitle,
+  shortenName,
+} from "@/i18n/roundText";
 import type { RoundSummary } from "@/lib/schema/roundSummary";
 import { Badge, Icon, IconButton, Row, Text, Touchable } from "@/ui";
 
@@ -25,12 +30,8 @@ export const RoundCard = memo(function RoundCard({ summary, onOpen, onDelete }: 
   const title = formatRoundTitle(formatters, summary);
   const status = t(`roundList.status.${summary.status}`);
   const names = players.map(({ name }) => name).join(", ");
-  const result = formatRoundResult(t, summary, getName);
-  const details = [
-    ...(summary.title ? [formatters.formatDate(summary.createdAt)] : []),
-    formatMethod(t, summary),
-    t("common.gameCount", { count: summary.gameCount }),
-  ].join(" · ");
+  const result = formatRoundResult(t, summary, (id) => shortenName(getName(id)));
+  const details = formatRoundDetails(t, formatters, summary);
 
   return (
     <View>
@@ -98,6 +99,7 @@ const styles = StyleSheet.create((theme) => ({
   names: { flex: 1, marginLeft: theme.space(3) },
   result: {
     minHeight: theme.minTouchSize,
+    paddingVertical: theme.space(1.5),
     paddingRight: theme.space(8),
     borderTopWidth: 1,
     borderColor: theme.colors.border,

@@ -9,7 +9,7 @@ interface BannerLineProps {
 
 export function BannerLine({ label, children }: BannerLineProps) {
   return (
-    <Row accessible>
+    <Row accessible gap={1.5}>
       <Text size="caption" color="onRoundSecondary" allowFontScaling={false} style={styles.label}>
         {label}
       </Text>

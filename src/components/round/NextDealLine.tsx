@@ -8,6 +8,9 @@ import type { Round } from "@/lib/schema/round";
 import { Text } from "@/ui";
 import { BannerLine } from "./BannerLine";
 
+/** "Mittelhand" and "Hinterhand" need more than a quarter of a small phone's width. */
+const SEAT_WIDTH_SHARES = { dealer: 0.9, front: 0.94, middle: 1.08, back: 1.08 };
+
 interface NextDealLineProps {
   round: Round;
   getName: GetPlayerName;
@@ -33,7 +36,7 @@ export function NextDealLine({ round, getName }: NextDealLineProps) {
   return (
     <BannerLine label={t("round.banner.next")}>
       {(["dealer", "front", "middle", "back"] as const).map((seat) => (
-        <View key={seat} testID={`next-${seat}`} style={styles.seat(seat === "dealer")}>
+        <View key={seat} testID={`next-${seat}`} style={styles.seat(SEAT_WIDTH_SHARES[seat])}>
           <Text weight="semibold" color={seat === "dealer" ? "accent" : "onRound"} {...lineProps}>
             {getName(playerIds[seat])}
           </Text>
@@ -48,5 +51,5 @@ export function NextDealLine({ round, getName }: NextDealLineProps) {
 
 const styles = StyleSheet.create({
   reason: { flex: 1 },
-  seat: (isDealer: boolean) => ({ flex: isDealer ? 0.9 : 1 }),
+  seat: (flex: number) => ({ flex }),
 });

@@ -24,7 +24,13 @@ export function QueueLine({ queue }: QueueLineProps) {
         })}
       />
       {following.length > 0 && (
-        <Text size="caption" color="onRoundSecondary" numberOfLines={1} style={styles.following}>
+        <Text
+          size="caption"
+          color="onRoundSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+          style={styles.following}
+        >
           {t("round.banner.following", { rounds: followingRounds.join(", ") })}
         </Text>
       )}

@@ -31,7 +31,7 @@ export function SaveBar() {
   const label = round.autoSave ? t("common.retry") : t("common.save");
   return (
     <Row style={styles.bar(isDirty)}>
-      <Text color={color} maxFontSizeMultiplier={1.2} style={styles.status}>
+      <Text size={14} color={color} maxFontSizeMultiplier={1.2} style={styles.status}>
         {formatStatus()}
       </Text>
       <Touchable
@@ -59,7 +59,7 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.chip,
     backgroundColor: isDirty ? theme.colors.accent : theme.colors.roundSurface,
   }),
-  status: { flex: 1, paddingLeft: theme.space(3.5) },
+  status: { flex: 1, paddingLeft: theme.space(3.5), paddingVertical: theme.space(1) },
   button: {
     minHeight: theme.minTouchSize,
     flexDirection: "row",

@@ -3,7 +3,7 @@ import type { Translated } from "../types";
 
 export const round: Translated<typeof english> = {
   banner: {
-    last: "Zuletzt",
+    last: "Zuvor",
     next: "Jetzt",
     remaining: { bock: "Bock: noch {{dealCount}}", ramsch: "Ramsch: noch {{dealCount}}" },
     queued: { bock: "{{dealCount}} Bock", ramsch: "{{dealCount}} Ramsch" },
@@ -47,7 +47,7 @@ export const round: Translated<typeof english> = {
   tooLargeTitle: "Diese Runde ist voll",
   finalRanking: "Endstand",
   rankLabel: "Platz {{rank}}",
-  wonLost: "{{wonCount}} gewonnen · {{lostCount}} verloren",
+  wonLost: "{{wonCount}}\u00A0gewonnen · {{lostCount}}\u00A0verloren",
   noGamesMessage: "Tippe in der Liste auf den Alleinspieler, um das erste Spiel einzutragen.",
   exportImage: "Als Bild teilen",
   enterGameFor: "Spiel für {{name}} eintragen",

@@ -15,7 +15,7 @@ export const setup: Translated<typeof english> = {
   firstDealer: "Erster Geber",
   bierlachsLimit: "Bierlachs bis",
   title: "Titel",
-  titlePlaceholder: "Optional, etwa Freitagsskat",
+  titlePlaceholder: "Optional",
   titleNote: "Ohne Titel heißt die Runde wie ihr Datum.",
   rateNote: "Ein neuer Einsatz gilt für die ganze Abrechnung. Die Punkte bleiben, wie sie sind.",
   start: "Los geht’s",

@@ -117,6 +117,6 @@ export const skat: Translated<typeof english> = {
     declarerBonus: "(gew. − verl.) × 50",
     opponentBonus: "Verl. Gegner × {{bonus}}",
     mixedOpponentBonus: "Verl. Gegner",
-    total: "Endstand",
+    total: "Gesamt",
   },
 };

@@ -12,7 +12,7 @@ export const setup = {
   firstDealer: "First dealer",
   bierlachsLimit: "Bierlachs limit",
   title: "Title",
-  titlePlaceholder: "Optional, such as Friday Skat",
+  titlePlaceholder: "Optional",
   titleNote: "Without a title, the round is named by its date.",
   rateNote: "A new rate applies to the whole settlement. No score changes.",
   start: "Start",

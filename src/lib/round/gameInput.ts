@@ -122,7 +122,7 @@ export function buildGame(
     seatIds: deal.seatIds,
     ...getInputFields(input),
     ...scoreGame(input, deal, rules),
-    bock: (deal.bock && input.kind !== "passed") || undefined,
+    bock: deal.bock || undefined,
     ramschRound: deal.ramschRound || undefined,
   }));
 }

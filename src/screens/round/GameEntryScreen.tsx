@@ -8,6 +8,7 @@ import { StatusBanner } from "@/components/round/StatusBanner";
 import { type EntrySession, useEntryCommands } from "@/contexts/EntryContext";
 import { useServices } from "@/contexts/ServicesContext";
 import type { EntryAction, EntryForm } from "@/lib/entry/entryForm";
+import { resolveRamschDraft } from "@/lib/entry/ramschDraft";
 import { Screen, ScrollBody } from "@/ui";
 
 interface GameEntryScreenProps {
@@ -24,6 +25,10 @@ export const GameEntryScreen = memo(function GameEntryScreen({
   const { target, initialForm } = session;
   const { kind, declarerId, deal } = form;
 
+  // The Durchmarsch question must not stay behind the number pad.
+  const asksForOutcome =
+    kind === "ramsch" && resolveRamschDraft(form.ramsch, deal.seatIds).asksForOutcome;
+
   const dispatch = useCallback(
     (action: EntryAction) => {
       haptics.playSelection();
@@ -36,7 +41,7 @@ export const GameEntryScreen = memo(function GameEntryScreen({
     <Screen hasFooterSurface footer={<EntryFooter session={session} form={form} />}>
       <EntryHeader kind={kind} declarerId={declarerId} deal={deal} dispatch={dispatch} />
       <StatusBanner />
-      <ScrollBody gap={3} scrollResetKey={session}>
+      <ScrollBody gap={3} scrollResetKey={session} isPinnedToEnd={asksForOutcome}>
         {target.mode !== "record" && (
           <CorrectionFields target={target} form={form} dispatch={dispatch} />
         )}

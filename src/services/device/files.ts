@@ -13,8 +13,7 @@ export const files: FileService = {
     return {
       name: asset.name,
       byteCount: file.size,
-      // TextDecoder drops a byte order mark, which `File.text` keeps on Android.
-      readText: async () => new TextDecoder().decode(await file.bytes()),
+      readText: () => file.text(),
     };
   },
 

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { useOpenRound } from "@/contexts/RoundContext";
 import { useRoundPlayers } from "@/hooks/useRoundPlayers";
+import { shortenName } from "@/i18n/roundText";
 import type { EntryTarget } from "@/lib/entry/entryTarget";
 import { changeDealer } from "@/lib/round/deals";
 import { usesBock } from "@/lib/round/ruleUsage";
@@ -37,10 +38,10 @@ export function CorrectionFields({ target, form, dispatch }: CorrectionFieldsPro
     <Section
       title={t(target.mode === "edit" ? "entry.editing" : "entry.inserting", { gameNumber })}
     >
-      <Row gap={1.5}>
+      <Row gap={1.5} style={styles.row}>
         <Chip
           role="button"
-          label={t("entry.dealer", { name: getName(deal.dealerId) })}
+          label={t("entry.dealer", { name: shortenName(getName(deal.dealerId)) })}
           maxLineCount={1}
           leading={<Icon name="swap-horizontal-outline" size={16} />}
           onPress={chooseDealer}
@@ -52,7 +53,7 @@ export function CorrectionFields({ target, form, dispatch }: CorrectionFieldsPro
           onPress={() => dispatch({ type: "selectKind", kind: "passed" })}
           style={styles.chip}
         />
-        {usesBock(round) && form.kind !== "passed" && (
+        {usesBock(round) && (
           <Chip
             role="checkbox"
             label={t("skat.modifiers.bock")}
@@ -67,6 +68,7 @@ export function CorrectionFields({ target, form, dispatch }: CorrectionFieldsPro
 }
 
 const styles = StyleSheet.create((theme) => ({
-  dealer: { flex: 1 },
-  chip: { paddingHorizontal: theme.space(3) },
+  row: { flexWrap: "wrap" },
+  dealer: { flexGrow: 1, paddingHorizontal: theme.space(2) },
+  chip: { flexGrow: 1, paddingHorizontal: theme.space(3) },
 }));

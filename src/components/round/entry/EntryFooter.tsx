@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import type { EntrySession } from "@/contexts/EntryContext";
+import { type EntrySession, useEntryState } from "@/contexts/EntryContext";
 import { useEntrySubmission } from "@/hooks/useEntrySubmission";
 import type { EntryForm } from "@/lib/entry/entryForm";
 import { DeclarationFooter } from "./DeclarationFooter";
@@ -13,7 +13,8 @@ interface EntryFooterProps {
 
 export function EntryFooter({ session, form }: EntryFooterProps) {
   const { t } = useTranslation();
-  const { pendingInput, submit } = useEntrySubmission(session, form.deal);
+  const pendingInput = useEntryState()?.pendingInput ?? null;
+  const submit = useEntrySubmission(session, form.deal);
   const props = { form, pendingInput, onSubmit: submit };
   if (form.kind === "normal") return <DeclarationFooter {...props} />;
   if (form.kind === "ramsch") return <RamschFooter {...props} />;

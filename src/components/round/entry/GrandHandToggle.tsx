@@ -8,7 +8,13 @@ export function GrandHandToggle({ form, dispatch }: EntrySectionProps) {
   const label = t("entry.ramsch.grandHand");
   return (
     <Row style={styles.row}>
-      <Text size="footnote" weight="semibold" color="textSecondary" style={styles.heading}>
+      <Text
+        size="footnote"
+        weight="semibold"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.2}
+        style={styles.heading}
+      >
         {form.replacesRamsch ? "" : t("entry.ramsch.cardPoints")}
       </Text>
       <Text aria-hidden size="footnote" maxFontSizeMultiplier={1.2}>

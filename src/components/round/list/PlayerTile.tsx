@@ -5,7 +5,7 @@ import { formatScore } from "@/i18n/formatScore";
 import type { RoundPlayer } from "@/lib/players/roundPlayers";
 import { IconButton, ProgressBar, Touchable } from "@/ui";
 import { TileContent } from "./TileContent";
-import type { TileLayout } from "./tileLayout";
+import { isTileSpacious, type TileLayout } from "./tileLayout";
 import { TILE_COLORS, type TileModel } from "./tileModel";
 
 const LIMIT_WARNING_FRACTION = 0.8;
@@ -23,7 +23,7 @@ export function PlayerTile({ tile, player, layout, onPress, onToggleActive }: Pl
   const { name } = player;
   const colors = TILE_COLORS[tile.state];
   const isInactive = tile.state === "inactive";
-  const isRoomy = layout.variant !== "compact" && layout.height >= 120;
+  const isSpacious = isTileSpacious(layout);
   const labelParts = [
     t("round.tileLabel", { name, total: formatScore(tile.total) }),
     tile.isLeader && t("round.leader"),
@@ -39,7 +39,7 @@ export function PlayerTile({ tile, player, layout, onPress, onToggleActive }: Pl
         aria-label={labelParts.filter(Boolean).join(", ")}
         onPress={() => onPress(player.id)}
         style={[
-          styles.tile(layout.width, layout.height, isRoomy),
+          styles.tile(layout.width, layout.height, isSpacious),
           styles.surface(tile.state, player.colorIndex),
         ]}
       >
@@ -57,19 +57,19 @@ export function PlayerTile({ tile, player, layout, onPress, onToggleActive }: Pl
         color={colors.secondary}
         label={t(isInactive ? "round.setActive" : "round.setInactive", { name })}
         onPress={() => onToggleActive(player.id)}
-        style={styles.toggle(isRoomy)}
+        style={styles.toggle(isSpacious)}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  tile: (width: number, height: number, isRoomy: boolean) => ({
+  tile: (width: number, height: number, isSpacious: boolean) => ({
     width,
     height,
     justifyContent: "space-between",
-    paddingHorizontal: theme.space(isRoomy ? 3.5 : 2.5),
-    paddingVertical: theme.space(isRoomy ? 3.5 : 2),
+    paddingHorizontal: theme.space(isSpacious ? 3.5 : 2.5),
+    paddingVertical: theme.space(isSpacious ? 3 : 2),
     borderRadius: theme.radius.card,
   }),
   surface: (state: TileModel["state"], colorIndex: number) => ({
@@ -82,9 +82,9 @@ const styles = StyleSheet.create((theme) => ({
       inactive: "transparent",
     }[state],
   }),
-  toggle: (isRoomy: boolean) => ({
+  toggle: (isSpacious: boolean) => ({
     position: "absolute",
-    top: theme.space(isRoomy ? 3.5 : 0),
-    right: theme.space(isRoomy ? 1.5 : 0),
+    top: theme.space(isSpacious ? 3 : 0),
+    right: theme.space(isSpacious ? 1.5 : 0),
   }),
 }));

@@ -4,15 +4,19 @@ import { TILE_COLORS, type TileModel } from "./tileModel";
 
 interface TileBadgesProps {
   tile: TileModel;
+  /** Without room for two badges, a dealer in the back seat shows only that they deal. */
+  fitsTwo?: boolean;
 }
 
-export function TileBadges({ tile }: TileBadgesProps) {
+export function TileBadges({ tile, fitsTwo = false }: TileBadgesProps) {
   const { t } = useTranslation();
   const { overlay, secondary } = TILE_COLORS[tile.state];
   const position = tile.state === "inactive" ? tile.state : tile.seat;
   return (
     <>
-      {position && <Badge label={t(`skat.seats.${position}`)} fill={overlay} color={secondary} />}
+      {position && (fitsTwo || !tile.isDealer) && (
+        <Badge label={t(`skat.seats.${position}`)} fill={overlay} color={secondary} />
+      )}
       {tile.isDealer && <Badge label={t("skat.seats.dealer")} />}
     </>
   );

@@ -3,10 +3,17 @@ import { StyleSheet } from "react-native-unistyles";
 import { PlayerAvatar } from "@/components/shared/PlayerAvatar";
 import { formatScore, formatSignedScore } from "@/i18n/formatScore";
 import type { RoundPlayer } from "@/lib/players/roundPlayers";
-import { Icon, Pulse, Row, Text } from "@/ui";
+import { Row, Text } from "@/ui";
 import { TileBadges } from "./TileBadges";
-import { fitFontSize, type TileLayout } from "./tileLayout";
+import { TileName } from "./TileName";
+import { TileTotal } from "./TileTotal";
+import { isTileSpacious, type TileLayout } from "./tileLayout";
 import { TILE_COLORS, type TileModel } from "./tileModel";
+
+/** The longest name that fits a large tile in the large font. */
+const MAX_LARGE_NAME_LENGTH = 8;
+/** The longest total that leaves room for a badge on a small tile. */
+const MAX_BADGED_TOTAL_LENGTH = 3;
 
 interface TileContentProps {
   tile: TileModel;
@@ -14,69 +21,18 @@ interface TileContentProps {
   layout: TileLayout;
 }
 
-/** The avatar size, and the box that the other content leaves for the total. */
-function getMetrics({ variant, width, height }: TileLayout) {
-  switch (variant) {
-    case "large":
-      return { avatarSize: 48, totalBox: { width: width - 28, height: height - 136 } };
-    case "wide":
-      return {
-        avatarSize: height < 120 ? 28 : 40,
-        totalBox: { width: width - 200, height: height - (height < 120 ? 52 : 72) },
-      };
-    case "compact":
-      return { avatarSize: 28, totalBox: { width: width - 24, height: height - 52 } };
-  }
-}
-
 export function TileContent({ tile, player, layout }: TileContentProps) {
+  const { name } = player;
+  const { variant, width, height } = layout;
   const colors = TILE_COLORS[tile.state];
-  const { avatarSize, totalBox } = getMetrics(layout);
-  const isCompact = layout.variant === "compact";
-  const hasBadgeRow = layout.variant === "large" || (isCompact && layout.height >= 124);
-  const hasBadge = tile.state !== "waiting" || tile.isDealer;
-  const totalText = formatScore(tile.total);
-  const box = {
-    width: totalBox.width - (isCompact && !hasBadgeRow && hasBadge ? 80 : 0),
-    height:
-      totalBox.height - (isCompact && hasBadgeRow ? 24 : 0) - (tile.limitFraction === null ? 0 : 8),
-  };
+  const isSpacious = isTileSpacious(layout);
 
   const avatar = (
     <PlayerAvatar
       player={player}
-      size={avatarSize}
+      size={isSpacious ? 44 : 28}
       ringColor={tile.state === "seated" ? "seatedTileRing" : undefined}
     />
-  );
-  const name = (
-    <Row gap={1.5} style={styles.shrink}>
-      <Text
-        size={isCompact ? "headline" : "display"}
-        weight="semibold"
-        color={colors.text}
-        numberOfLines={1}
-        allowFontScaling={false}
-        style={styles.shrink}
-      >
-        {player.name}
-      </Text>
-      {tile.isLeader && <Icon name="trophy" size={isCompact ? 14 : 18} color={colors.trophy} />}
-    </Row>
-  );
-  const total = (
-    <Pulse value={tile.total}>
-      <Text
-        testID={`total-${player.name}`}
-        size={fitFontSize(totalText, box, 56)}
-        weight="bold"
-        color={colors.text}
-        isNumeric
-        allowFontScaling={false}
-      >
-        {totalText}
-      </Text>
-    </Pulse>
   );
   const lastDelta = tile.lastDelta !== 0 && (
     <Text
@@ -88,6 +44,12 @@ export function TileContent({ tile, player, layout }: TileContentProps) {
       {formatSignedScore(tile.lastDelta)}
     </Text>
   );
+  const header = (
+    <Row gap={isSpacious ? 3 : 2} style={styles.header}>
+      {avatar}
+      <TileName tile={tile} name={name} isLarge={isSpacious} />
+    </Row>
+  );
   const badgeRow = (
     <Row gap={1} style={styles.badgeRow}>
       <TileBadges tile={tile} />
@@ -96,38 +58,82 @@ export function TileContent({ tile, player, layout }: TileContentProps) {
     </Row>
   );
 
-  if (layout.variant === "large") {
-    return (
-      <>
-        {avatar}
-        <View>
-          {name}
-          <Row>{total}</Row>
-        </View>
-        {badgeRow}
-      </>
-    );
+  switch (variant) {
+    case "wide":
+      return (
+        <>
+          {header}
+          <Row gap={1.5}>
+            <TileBadges tile={tile} fitsTwo />
+            <View style={styles.spacer} />
+            {lastDelta}
+            <TileTotal
+              tile={tile}
+              name={name}
+              maxFontSize={64}
+              box={{
+                width: width - (tile.isDealer ? 220 : 165),
+                height: height - (isSpacious ? 70 : 46),
+              }}
+            />
+          </Row>
+        </>
+      );
+    case "large":
+      return (
+        <>
+          {avatar}
+          <View>
+            <TileName
+              tile={tile}
+              name={name}
+              isLarge={name.length <= MAX_LARGE_NAME_LENGTH}
+              maxLineCount={name.length <= MAX_LARGE_NAME_LENGTH ? 1 : 2}
+            />
+            <Row>
+              <TileTotal
+                tile={tile}
+                name={name}
+                box={{ width: width - 30, height: height - 140 }}
+              />
+            </Row>
+          </View>
+          {badgeRow}
+        </>
+      );
+    case "medium":
+      return (
+        <>
+          {header}
+          <Row>
+            <TileTotal tile={tile} name={name} box={{ width: width - 24, height: height - 74 }} />
+          </Row>
+          {badgeRow}
+        </>
+      );
+    case "small": {
+      const hasBadge = formatScore(tile.total).length <= MAX_BADGED_TOTAL_LENGTH;
+      return (
+        <>
+          {header}
+          <Row gap={0}>
+            <TileTotal
+              tile={tile}
+              name={name}
+              maxFontSize={34}
+              box={{ width: width - (hasBadge ? 108 : 24), height: height - 48 }}
+            />
+            <View style={styles.spacer} />
+            {hasBadge && <TileBadges tile={tile} />}
+          </Row>
+        </>
+      );
+    }
   }
-  return (
-    <>
-      <Row style={styles.header}>
-        {avatar}
-        {name}
-      </Row>
-      <Row gap={1}>
-        {total}
-        {layout.variant === "wide" && lastDelta}
-        <View style={styles.spacer} />
-        {!hasBadgeRow && <TileBadges tile={tile} />}
-      </Row>
-      {hasBadgeRow && badgeRow}
-    </>
-  );
 }
 
 const styles = StyleSheet.create((theme) => ({
   header: { paddingRight: theme.space(7) },
-  shrink: { flexShrink: 1 },
   spacer: { flex: 1 },
   badgeRow: { minHeight: 22 },
 }));

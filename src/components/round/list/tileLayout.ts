@@ -1,17 +1,26 @@
 import type { Size } from "@/hooks/useLayoutSize";
 
 export const TILE_GAP = 8;
-const MIN_TILE_HEIGHT = 84;
-const MIN_LARGE_TILE_HEIGHT = 180;
+const MIN_HEIGHT = 88;
+const MIN_MEDIUM_HEIGHT = 124;
+const MIN_LARGE_HEIGHT = 190;
 /** The width of a bold tabular digit, relative to the font size. */
 const DIGIT_WIDTH_RATIO = 0.66;
 
-export type TileVariant = "wide" | "large" | "compact";
-
 export interface TileLayout extends Size {
-  variant: TileVariant;
+  /**
+   * `wide` fills the row. `large` stacks the avatar above the name. `medium` has them side by side,
+   * and `small` also puts the badge beside the total.
+   */
+  variant: "wide" | "large" | "medium" | "small";
   /** True if the tiles do not fit into the area and must scroll. */
   overflows: boolean;
+}
+
+function getVariant(columnCount: number, height: number): TileLayout["variant"] {
+  if (columnCount === 1) return "wide";
+  if (height >= MIN_LARGE_HEIGHT) return "large";
+  return height >= MIN_MEDIUM_HEIGHT ? "medium" : "small";
 }
 
 export function computeTileLayout(area: Size, playerCount: number): TileLayout {
@@ -19,15 +28,14 @@ export function computeTileLayout(area: Size, playerCount: number): TileLayout {
   const rowCount = Math.ceil(playerCount / columnCount);
   const width = Math.floor((area.width - TILE_GAP * (columnCount - 1)) / columnCount);
   const fittedHeight = Math.floor((area.height - TILE_GAP * (rowCount - 1)) / rowCount);
-  const height = Math.max(fittedHeight, MIN_TILE_HEIGHT);
-  const overflows = fittedHeight < MIN_TILE_HEIGHT;
-  if (columnCount === 1) return { variant: "wide", width, height, overflows };
-  return {
-    variant: height >= MIN_LARGE_TILE_HEIGHT ? "large" : "compact",
-    width,
-    height,
-    overflows,
-  };
+  const overflows = fittedHeight < MIN_HEIGHT;
+  const scrollingHeight = columnCount === 1 ? MIN_HEIGHT : MIN_MEDIUM_HEIGHT;
+  const height = overflows ? scrollingHeight : fittedHeight;
+  return { variant: getVariant(columnCount, height), width, height, overflows };
+}
+
+export function isTileSpacious({ variant, height }: TileLayout): boolean {
+  return variant === "large" || (variant === "wide" && height >= MIN_MEDIUM_HEIGHT);
 }
 
 /** Returns the largest font size at which `text` fits into `box`, up to `maxFontSize`. */

@@ -12,13 +12,15 @@ import type { Size } from "@/hooks/useLayoutSize";
 import { useRoundPlayers } from "@/hooks/useRoundPlayers";
 import { buildTotalRow } from "@/i18n/sheetSummary";
 import { buildScoreSheet } from "@/lib/scoring/scoreSheet";
-import { MAX_FONT_SCALE } from "@/ui";
 import { useSeatCommands } from "../useSeatCommands";
 import { TableBody } from "./TableBody";
 import { TableContext } from "./TableContext";
 import { TABLE_HEADER_HEIGHT, TableHeader } from "./TableHeader";
 import { TableSummaryRow } from "./TableSummaryRow";
 import { computeTableMetrics, measureColumns } from "./tableMetrics";
+
+/** Above this, a small phone would show a single player's column. */
+const MAX_FONT_SCALE = 1.25;
 
 interface ScoreTableProps {
   area: Size;
@@ -36,18 +38,23 @@ export function ScoreTable({ area }: ScoreTableProps) {
   const onScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
 
+  // Every cell reads the layout, so it must not change with each game.
+  const { numberLength, valueLength, scoreLength } = measureColumns(sheet);
   const layout = useMemo(() => {
-    const metrics = computeTableMetrics(measureColumns(sheet), {
-      playerCount: sheet.columns.length,
-      availableWidth: area.width,
-      fontScale,
-    });
+    const metrics = computeTableMetrics(
+      { numberLength, valueLength, scoreLength },
+      {
+        playerCount: roundPlayers.players.length,
+        availableWidth: area.width,
+        fontScale,
+      },
+    );
     return {
       metrics,
       roundPlayers,
       pinnedStyle: metrics.totalWidth > area.width ? pinnedStyle : null,
     };
-  }, [sheet, area.width, fontScale, roundPlayers, pinnedStyle]);
+  }, [numberLength, valueLength, scoreLength, area.width, fontScale, roundPlayers, pinnedStyle]);
 
   // The body shows whole rows only, so that the first row is not cut off under the header.
   const { rowHeight, totalWidth } = layout.metrics;

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, type ListRenderItem } from "react-native";
 import { buildStartingRow, buildSummaryRows, type SummaryRow } from "@/i18n/sheetSummary";
@@ -26,6 +26,8 @@ export function TableBody({ sheet, height }: TableBodyProps) {
   const { t } = useTranslation();
   const { rowHeight } = useTableLayout().metrics;
   const { editGame, showGameMenu } = useGameCommands();
+  const [initialIds] = useState(() => new Set(sheet.rows.map(({ game }) => game.id)));
+  const newId = sheet.rows.filter(({ game }) => !initialIds.has(game.id)).at(-1)?.game.id;
   const visibleRowCount = Math.floor(height / rowHeight);
 
   const items = useMemo<TableItem[]>(() => {
@@ -42,14 +44,21 @@ export function TableBody({ sheet, height }: TableBodyProps) {
   const renderItem = useCallback<ListRenderItem<TableItem>>(
     ({ item }) => {
       if ("game" in item)
-        return <TableGameRow row={item} onPress={editGame} onLongPress={showGameMenu} />;
+        return (
+          <TableGameRow
+            row={item}
+            isNew={item.game.id === newId}
+            onPress={editGame}
+            onLongPress={showGameMenu}
+          />
+        );
       return "label" in item ? (
         <TableSummaryRow row={item} />
       ) : (
         <TableBlankRow gameNumber={item.gameNumber} />
       );
     },
-    [editGame, showGameMenu],
+    [editGame, showGameMenu, newId],
   );
 
   return (

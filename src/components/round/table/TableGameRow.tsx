@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GameTypeIcon } from "@/components/shared/GameTypeIcon";
@@ -8,7 +9,7 @@ import { getGameOutcome, listSpecialRounds } from "@/lib/round/gameOutcome";
 import type { Game } from "@/lib/schema/game";
 import { isTrumpGame } from "@/lib/scoring/gameValue";
 import type { SheetRow } from "@/lib/scoring/scoreSheet";
-import { Text, Touchable } from "@/ui";
+import { FadingHighlight, Text, Touchable } from "@/ui";
 import { PinnedCell } from "./PinnedCell";
 import { rowStyles } from "./rowStyles";
 import { SpecialRoundMark } from "./SpecialRoundMark";
@@ -17,11 +18,30 @@ import { useTableLayout } from "./TableContext";
 
 interface TableGameRowProps {
   row: SheetRow;
+  /** True for a game that was entered while the table was open. */
+  isNew: boolean;
   onPress: (game: Game) => void;
   onLongPress: (game: Game) => void;
 }
 
-export function TableGameRow({ row, onPress, onLongPress }: TableGameRowProps) {
+/** The sheet is rebuilt after each game, so an unchanged row arrives as a new object. */
+function arePropsEqual(previous: TableGameRowProps, next: TableGameRowProps): boolean {
+  return (
+    previous.row.game === next.row.game &&
+    previous.row.endsRotation === next.row.endsRotation &&
+    previous.row.runningScores.join() === next.row.runningScores.join() &&
+    previous.isNew === next.isNew &&
+    previous.onPress === next.onPress &&
+    previous.onLongPress === next.onLongPress
+  );
+}
+
+export const TableGameRow = memo(function TableGameRow({
+  row,
+  isNew,
+  onPress,
+  onLongPress,
+}: TableGameRowProps) {
   const { t } = useTranslation();
   const { metrics, roundPlayers } = useTableLayout();
   const { game, runningScores, endsRotation } = row;
@@ -45,7 +65,7 @@ export function TableGameRow({ row, onPress, onLongPress }: TableGameRowProps) {
           color={game.kind === "passed" ? "textSecondary" : "text"}
           numberOfLines={2}
           allowFontScaling={false}
-          style={rowStyles.gameText}
+          style={rowStyles.gameText(metrics.smallFontSize + 1)}
         >
           {formatGameAbbreviation(t, game)}
         </Text>
@@ -70,6 +90,7 @@ export function TableGameRow({ row, onPress, onLongPress }: TableGameRowProps) {
           />
         );
       })}
+      {isNew && <FadingHighlight />}
     </Touchable>
   );
-}
+}, arePropsEqual);

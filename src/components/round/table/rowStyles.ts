@@ -18,5 +18,5 @@ export const rowStyles = StyleSheet.create((theme) => ({
     borderRightWidth: 1,
     borderColor: theme.colors.border,
   }),
-  gameText: { flex: 1 },
+  gameText: (lineHeight: number) => ({ flex: 1, lineHeight }),
 }));

@@ -65,7 +65,7 @@ export function computeTableMetrics(
   return {
     fontSize: Math.round(14 * fontScale),
     smallFontSize: Math.round(12 * fontScale),
-    rowHeight: Math.ceil(33 * fontScale),
+    rowHeight: Math.ceil(30 * fontScale),
     numberWidth,
     gameWidth,
     valueWidth,

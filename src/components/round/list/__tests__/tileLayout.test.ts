@@ -5,8 +5,8 @@ const AREA = { width: 358, height: 440 };
 test.each([
   [3, "wide", false],
   [4, "large", false],
-  [8, "compact", false],
-  [20, "compact", true],
+  [8, "small", false],
+  [20, "medium", true],
 ])("%i players get %s tiles, with overflows %s", (playerCount, variant, overflows) => {
   expect(computeTileLayout(AREA, playerCount)).toMatchObject({ variant, overflows });
 });
