@@ -26,7 +26,8 @@ async function runCommand(): Promise<void> {
   const scenes = selectScenes(positionals);
   if (!values["skip-build"]) buildPreview(PREVIEW_DIRECTORY);
 
-  const browser = await chromium.launch(getLaunchOptions());
+  // A phone draws text without subpixel antialiasing.
+  const browser = await chromium.launch({ ...getLaunchOptions(), args: ["--disable-lcd-text"] });
   const server = await servePreview(PREVIEW_DIRECTORY);
   try {
     if (values.readme) await writeReadmeStrip(browser, server.baseURL);

@@ -30,7 +30,13 @@ interface RoundSeedOptions extends Partial<SampleRoundOptions> {
 function createRoundSeed(options: RoundSeedOptions = {}): Seed {
   const { names = SAMPLE_NAMES.slice(0, 4), transform = (round) => round, ...setup } = options;
   const players = generatePlayers([...names]);
-  const round = generateRound({ title: "Skat", gameCount: 12, seed: 124, players, ...setup });
+  const round = generateRound({
+    title: "Friday Skat",
+    gameCount: 12,
+    seed: 124,
+    players,
+    ...setup,
+  });
   return { players, rounds: [transform(round)] };
 }
 

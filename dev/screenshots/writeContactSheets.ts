@@ -7,7 +7,6 @@ import { formatVariant, VARIANTS } from "./variants";
 
 const OUTPUT_DIRECTORY = "build/screenshots";
 const WORKER_COUNT = 2;
-const SHEET_CSS = "main { padding: 12px; background: #d9d6cd; }";
 
 /** A failed capture is reported, and shows the screen on which its steps stopped. */
 async function captureFigure(variantPage: VariantPage, scene: Scene): Promise<Figure> {
@@ -32,7 +31,7 @@ async function runWorker(browser: Browser, baseURL: string, sceneQueue: Scene[])
     const figures: Figure[] = [];
     for (const variantPage of variantPages) figures.push(await captureFigure(variantPage, scene));
     const path = `${OUTPUT_DIRECTORY}/${scene.name}.png`;
-    await writeFile(path, await composeImages(sheetPage, figures, SHEET_CSS));
+    await writeFile(path, await composeImages(sheetPage, figures));
     console.log(path);
   }
 }

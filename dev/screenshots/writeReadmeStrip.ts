@@ -2,6 +2,7 @@ import { writeFile } from "node:fs/promises";
 import type { Browser } from "@playwright/test";
 import { captureScene, openVariantPage } from "./captureScene";
 import { composeImages, type Figure } from "./composeImages";
+import { compressPng } from "./compressPng";
 import { SCENES } from "./scenes";
 import { DEFAULT_VARIANT } from "./variants";
 
@@ -27,7 +28,7 @@ export async function writeReadmeStrip(browser: Browser, baseURL: string): Promi
   }
 
   const stripPage = await browser.newPage({ deviceScaleFactor: SCALE });
-  const png = await composeImages(stripPage, figures, STRIP_CSS);
+  const png = await compressPng(stripPage, await composeImages(stripPage, figures, STRIP_CSS));
   if (png.byteLength > MAX_BYTE_COUNT) {
     throw new Error(`The strip has ${png.byteLength} bytes, more than ${MAX_BYTE_COUNT}`);
   }

@@ -80,7 +80,12 @@ export const ENTRY_SCENES: Scene[] = [
   {
     name: "entry-edit",
     seed: SEEDS.bock,
-    steps: [openRound, pressControl("round.tabs.table"), pressTestId("table-row")],
+    steps: [
+      openRound,
+      pressControl("round.tabs.games"),
+      pressTestId("game-row"),
+      pressControl("round.gameMenu.edit"),
+    ],
     expectedKey: "entry.editing",
   },
 ];
