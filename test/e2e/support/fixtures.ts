@@ -1,7 +1,6 @@
 import { test as baseTest, expect } from "@playwright/test";
 
 export { seedPreview } from "../../../dev/automation/seedPreview";
-export { setStorageMode } from "../../../dev/automation/setStorageMode";
 export { expect };
 
 /** Fails a flow that requests another origin, throws an uncaught error or logs an error. */

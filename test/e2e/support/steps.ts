@@ -32,7 +32,7 @@ export async function selectMenuOption(page, label) {
   await selectSheetOption(page, label);
 }
 
-export async function startApp(page, seed) {
+async function startApp(page, seed) {
   await seedPreview(page, seed);
   await page.goto("/");
 }
