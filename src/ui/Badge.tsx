@@ -6,14 +6,16 @@ import { Text } from "./Text";
 
 interface BadgeProps {
   label: string;
+  isMuted?: boolean;
   fill?: ColorName;
   color?: ColorName;
 }
 
 export const Badge = memo(function Badge({
   label,
-  fill = "accent",
-  color = "onAccent",
+  isMuted = false,
+  fill = isMuted ? "surfaceVariant" : "accent",
+  color = isMuted ? "textSecondary" : "onAccent",
 }: BadgeProps) {
   return (
     <View style={styles.badge(fill)}>

@@ -55,7 +55,10 @@ const styles = StyleSheet.create((theme) => ({
   },
   iconCircle: {
     marginBottom: theme.space(2),
-    padding: theme.space(5),
+    width: 76,
+    height: 76,
+    alignItems: "center",
+    justifyContent: "center",
     borderRadius: theme.radius.pill,
     backgroundColor: theme.colors.surfaceVariant,
   },

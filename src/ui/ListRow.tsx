@@ -23,6 +23,8 @@ interface ListRowProps extends SecondaryActionProps {
   trailing?: ReactNode;
   /** Makes the row a button and adds a chevron. */
   onPress?: () => void;
+  /** Omits the chevron, because the press opens no screen. */
+  isAction?: boolean;
 }
 
 export function ListRow(props: ListRowProps) {
@@ -65,7 +67,7 @@ export function ListRow(props: ListRowProps) {
       style={styles.row}
     >
       {content}
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
+      {!props.isAction && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Touchable>
   );
 }

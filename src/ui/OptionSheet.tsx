@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Divider } from "./Divider";
 import type { IconName } from "./Icon";
 import { IconButton } from "./IconButton";
+import { OptionGrid } from "./OptionGrid";
 import { OptionRow } from "./OptionRow";
 import { Row } from "./Row";
 import { Text } from "./Text";
@@ -25,6 +26,7 @@ export interface SheetContent {
   title: string;
   message?: string;
   options: SheetOption[];
+  isGrid?: boolean;
 }
 
 interface OptionSheetProps {
@@ -74,12 +76,16 @@ export function OptionSheet({ content, isVisible, onClose, onDismiss }: OptionSh
               onPress={() => onClose()}
             />
           </Row>
-          <FlatList
-            data={content.options}
-            initialNumToRender={14}
-            ItemSeparatorComponent={Divider}
-            renderItem={({ item }) => <OptionRow option={item} onPress={() => onClose(item)} />}
-          />
+          {content.isGrid ? (
+            <OptionGrid options={content.options} onPress={onClose} />
+          ) : (
+            <FlatList
+              data={content.options}
+              initialNumToRender={14}
+              ItemSeparatorComponent={Divider}
+              renderItem={({ item }) => <OptionRow option={item} onPress={() => onClose(item)} />}
+            />
+          )}
         </View>
       </View>
     </Modal>

@@ -46,11 +46,7 @@ export const RoundCard = memo(function RoundCard({ summary, onOpen, onDelete }: 
           <Text size="headline" weight="semibold" numberOfLines={1} style={styles.fill}>
             {title}
           </Text>
-          {summary.status === "open" ? (
-            <Badge label={status} />
-          ) : (
-            <Badge label={status} fill="surfaceVariant" color="textSecondary" />
-          )}
+          <Badge label={status} isMuted={summary.status === "finished"} />
         </Row>
         <Row gap={0}>
           {players.slice(0, MAX_AVATAR_COUNT).map((player) => (

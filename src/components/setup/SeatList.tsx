@@ -5,7 +5,7 @@ import DraggableFlatList from "react-native-draggable-flatlist";
 import { StyleSheet } from "react-native-unistyles";
 import type { RoundPlayer } from "@/lib/players/roundPlayers";
 import { Text } from "@/ui";
-import { SeatRow } from "./SeatRow";
+import { type SeatBadge, SeatRow } from "./SeatRow";
 
 /** Limits the drag gesture to the column of handles, so that the rest of the list scrolls. */
 const DRAG_HIT_SLOP = { right: 0, width: 64 };
@@ -16,7 +16,7 @@ const CONTENT_STYLE = { paddingHorizontal: 16, paddingVertical: 12 };
 
 interface SeatListProps {
   players: RoundPlayer[];
-  getBadge: (playerId: string) => string | undefined;
+  getBadge: (playerId: string) => SeatBadge | undefined;
   canRemove: (playerId: string) => boolean;
   onRemove: (playerId: string) => void;
   onReorder: (seatOrder: string[]) => void;

@@ -15,11 +15,16 @@ import {
   useOptionSheet,
 } from "@/ui";
 
+export interface SeatBadge {
+  label: string;
+  isMuted?: boolean;
+}
+
 interface SeatRowProps {
   player: RoundPlayer;
   seatIndex: number;
   seatCount: number;
-  badge: string | undefined;
+  badge: SeatBadge | undefined;
   isDragged: boolean;
   onDragStart: () => void;
   onMove: (offset: -1 | 1) => void;
@@ -51,7 +56,7 @@ export function SeatRow(props: SeatRowProps) {
       <Row gap={0}>
         <Touchable
           testID="seat"
-          aria-label={badge ? `${label}, ${badge}` : label}
+          aria-label={badge ? `${label}, ${badge.label}` : label}
           disabled={seatCount < 2}
           onPress={showMoves}
           style={styles.player}
@@ -60,7 +65,7 @@ export function SeatRow(props: SeatRowProps) {
           <Text weight="semibold" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
-          {badge && <Badge label={badge} />}
+          {badge && <Badge {...badge} />}
         </Touchable>
         {onRemove && (
           <IconButton

@@ -34,7 +34,7 @@ export function SetupScreen() {
     >
       <SeatList
         players={players}
-        getBadge={(id) => (id === firstDealerId ? t("setup.firstDealer") : undefined)}
+        getBadge={(id) => (id === firstDealerId ? { label: t("setup.firstDealer") } : undefined)}
         canRemove={() => true}
         onRemove={unseatPlayer}
         onReorder={setSeatOrder}

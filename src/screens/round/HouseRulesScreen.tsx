@@ -24,6 +24,7 @@ export function HouseRulesScreen() {
                   title={label}
                   subtitle={description}
                   icon={icon}
+                  isAction
                   onPress={onSelect}
                 />
               ))}

@@ -16,8 +16,9 @@ export function SeatsScreen({ navigation }: RoundScreenProps<"Seats">) {
   const isOpen = round.status === "open";
 
   function getBadge(playerId: string) {
-    if (round.inactive.includes(playerId)) return t("skat.seats.inactive");
-    return isOpen && playerId === round.dealerId ? t("skat.seats.dealer") : undefined;
+    if (round.inactive.includes(playerId))
+      return { label: t("skat.seats.inactive"), isMuted: true };
+    return isOpen && playerId === round.dealerId ? { label: t("skat.seats.dealer") } : undefined;
   }
 
   return (

@@ -40,7 +40,12 @@ export function ExtrasPicker({ form, dispatch }: EntrySectionProps) {
       label: `${overbid}`,
       onSelect: () => dispatch({ type: "selectBid", bid: overbid }),
     }));
-    showOptionSheet({ title: t("entry.bidTitle"), message: t("entry.bidMessage"), options });
+    showOptionSheet({
+      title: t("entry.bidTitle"),
+      message: t("entry.bidMessage"),
+      options,
+      isGrid: true,
+    });
   }
 
   return (

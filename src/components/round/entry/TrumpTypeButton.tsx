@@ -6,6 +6,9 @@ import type { TrumpGameType } from "@/lib/schema/game";
 import { BASE_VALUES } from "@/lib/scoring/gameValue";
 import { Text, Touchable } from "@/ui";
 
+/** "Diamonds" needs more than a fifth of a small phone's width. */
+const MAX_SHORT_LABEL_LENGTH = 6;
+
 interface TrumpTypeButtonProps {
   gameType: TrumpGameType;
   isSelected: boolean;
@@ -30,7 +33,7 @@ export const TrumpTypeButton = memo(function TrumpTypeButton({
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onSelect(gameType)}
-      style={styles.button(isSelected)}
+      style={styles.button(isSelected, label.length > MAX_SHORT_LABEL_LENGTH)}
     >
       <GameTypeIcon type={gameType} size={26} color={isSelected ? "onPrimary" : undefined} />
       <Text weight="semibold" {...textProps}>
@@ -44,13 +47,11 @@ export const TrumpTypeButton = memo(function TrumpTypeButton({
 });
 
 const styles = StyleSheet.create((theme) => ({
-  button: (isSelected: boolean) => ({
-    flexGrow: 1,
-    minWidth: "17%",
+  button: (isSelected: boolean, hasLongLabel: boolean) => ({
+    flex: hasLongLabel ? 1.25 : 1,
     alignItems: "center",
     paddingTop: theme.space(2),
     paddingBottom: theme.space(1.5),
-    paddingHorizontal: 2,
     borderRadius: theme.radius.chip,
     borderWidth: 1,
     borderColor: isSelected ? theme.colors.primary : theme.colors.border,

@@ -23,13 +23,21 @@ function getVariant(columnCount: number, height: number): TileLayout["variant"] 
   return height >= MIN_MEDIUM_HEIGHT ? "medium" : "small";
 }
 
+/** Returns a height at which half a row is cut off, which shows that the grid scrolls. */
+function getScrollingHeight(area: Size): number {
+  const wholeRowCount = Math.floor(area.height / (MIN_MEDIUM_HEIGHT + TILE_GAP) - 0.5);
+  const height = Math.floor(area.height / (wholeRowCount + 0.5)) - TILE_GAP;
+  // The first two rows hold the next game's players, so both must fit.
+  return wholeRowCount < 2 ? MIN_MEDIUM_HEIGHT : height;
+}
+
 export function computeTileLayout(area: Size, playerCount: number): TileLayout {
   const columnCount = playerCount === 3 ? 1 : 2;
   const rowCount = Math.ceil(playerCount / columnCount);
   const width = Math.floor((area.width - TILE_GAP * (columnCount - 1)) / columnCount);
   const fittedHeight = Math.floor((area.height - TILE_GAP * (rowCount - 1)) / rowCount);
   const overflows = fittedHeight < MIN_HEIGHT;
-  const scrollingHeight = columnCount === 1 ? MIN_HEIGHT : MIN_MEDIUM_HEIGHT;
+  const scrollingHeight = columnCount === 1 ? MIN_HEIGHT : getScrollingHeight(area);
   const height = overflows ? scrollingHeight : fittedHeight;
   return { variant: getVariant(columnCount, height), width, height, overflows };
 }
