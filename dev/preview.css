@@ -38,3 +38,8 @@ div:has(> input[role="switch"]) > div:nth-child(2) {
   /* biome-ignore lint/complexity/noImportantStyles: the thumb's colour is an inline style. */
   background-color: #fff !important;
 }
+
+/* A touch on a seat's handle drags the seat. Without this, the browser scrolls instead. */
+[data-testid^="drag-"] {
+  touch-action: none;
+}

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/contexts/ServicesContext";
+import { useFileSharing } from "@/hooks/transfer/useFileSharing";
 import { getRoundFileName } from "@/lib/import-export/exportFileName";
 import { showToast } from "@/ui";
 import { useConfirmation } from "./useConfirmation";
-import { useFileSharing } from "./useFileSharing";
 import { useNotReadToast } from "./useNotReadToast";
 import { usePendingTask } from "./usePendingTask";
 

@@ -38,7 +38,9 @@ export function formatGameAbbreviation(t: TFunction, game: Game): string {
   const { type, matadors, withMatadors } = game;
   const terms = listNotationTerms(game).map((term) => t(`skat.abbreviations.${term}`));
   if (isNullGame(type)) return [t(`skat.abbreviations.${type}`), ...terms].join(" ");
-  if (!isTrumpGame(type)) return formatGameType(t, game);
+  if (type === "passed") return t("skat.abbreviations.passed");
+  if (type === "ramsch")
+    return t(game.durchmarsch ? "skat.abbreviations.durchmarsch" : "skat.types.ramsch");
   const matadorText = t(`skat.abbreviations.${withMatadors ? "with" : "without"}`, { matadors });
   return [matadorText, ...terms].join(" ");
 }

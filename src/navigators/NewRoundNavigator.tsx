@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useSetupForm } from "@/hooks/useSetupForm";
+import { useSetupForm } from "@/hooks/new-round/useSetupForm";
 import { SetupHouseRulesScreen } from "@/screens/new-round/SetupHouseRulesScreen";
 import { SetupScreen } from "@/screens/new-round/SetupScreen";
 import type { NewRoundParamList, RootScreenProps } from "./paramLists";

@@ -7,7 +7,7 @@ import { CrashBoundary } from "@/components/storage/CrashBoundary";
 import { EntryProvider } from "@/contexts/EntryContext";
 import { RoundProvider } from "@/contexts/RoundContext";
 import { useServices } from "@/contexts/ServicesContext";
-import { useKeepAwake } from "@/hooks/useKeepAwake";
+import { useKeepAwake } from "@/hooks/round/useKeepAwake";
 import { useStoreQuery } from "@/hooks/useStoreQuery";
 import { GameEntryOverlay } from "./GameEntryOverlay";
 import type { RootScreenProps } from "./paramLists";

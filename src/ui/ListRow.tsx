@@ -28,8 +28,18 @@ interface ListRowProps extends SecondaryActionProps {
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, isName, subtitle, icon, leading, value, trailing, onPress, ...actionProps } =
-    props;
+  const {
+    title,
+    isName,
+    subtitle,
+    icon,
+    leading,
+    value,
+    trailing,
+    onPress,
+    isAction,
+    ...actionProps
+  } = props;
   const content = (
     <>
       {icon && <Icon name={icon} size={22} color="primary" />}
@@ -67,7 +77,7 @@ export function ListRow(props: ListRowProps) {
       style={styles.row}
     >
       {content}
-      {!props.isAction && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {!isAction && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Touchable>
   );
 }

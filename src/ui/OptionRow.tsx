@@ -42,7 +42,7 @@ export function OptionRow({ option, onPress }: OptionRowProps) {
 
 const styles = StyleSheet.create((theme) => ({
   row: {
-    minHeight: 52,
+    minHeight: 48,
     flexDirection: "row",
     alignItems: "center",
     gap: theme.space(3),

@@ -1,5 +1,5 @@
 import { StoreErrorState } from "@/components/storage/StoreErrorState";
-import { usePlayerStatistics } from "@/hooks/usePlayerStatistics";
+import { usePlayerStatistics } from "@/hooks/players/usePlayerStatistics";
 import type { Player } from "@/lib/schema/player";
 import { LoadingState, ScrollBody } from "@/ui";
 import { PlayerHeading } from "./PlayerHeading";

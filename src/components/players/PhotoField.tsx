@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { PlayerAvatar } from "@/components/shared/PlayerAvatar";
 import { useServices } from "@/contexts/ServicesContext";
+import type { PlayerFormValues } from "@/hooks/players/usePlayerForm";
 import { usePendingTask } from "@/hooks/usePendingTask";
-import type { PlayerFormValues } from "@/hooks/usePlayerForm";
 import type { PhotoSource } from "@/services/types";
 import { Button, Icon, IconButton, Row, showToast } from "@/ui";
 

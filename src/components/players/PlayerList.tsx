@@ -1,6 +1,6 @@
 import { FlatList } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useRoundCounts } from "@/hooks/useRoundCounts";
+import { useRoundCounts } from "@/hooks/players/useRoundCounts";
 import type { Player } from "@/lib/schema/player";
 import { Card, Divider } from "@/ui";
 import { PlayerRow } from "./PlayerRow";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { PlayerAvatar } from "@/components/shared/PlayerAvatar";
-import { usePlayerDeletion } from "@/hooks/usePlayerDeletion";
+import { usePlayerDeletion } from "@/hooks/players/usePlayerDeletion";
 import type { Player } from "@/lib/schema/player";
 import { ListRow, type SheetOption, useOptionSheet } from "@/ui";
 

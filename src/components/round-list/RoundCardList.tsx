@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { FlatList } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { UnreadableValueCard } from "@/components/storage/UnreadableValueCard";
-import { useRoundDeletion } from "@/hooks/useRoundDeletion";
+import { useRoundDeletion } from "@/hooks/round-list/useRoundDeletion";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import type { RoundSummary } from "@/lib/schema/roundSummary";
 import type { RoundListing } from "@/services/store/types";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useEntryState } from "@/contexts/EntryContext";
 import { useRoundCommands, useSaveStatus } from "@/contexts/RoundContext";
 import { useServices } from "@/contexts/ServicesContext";
-import { useEntryCancellation } from "@/hooks/useEntryCancellation";
+import { useEntryCancellation } from "@/hooks/round/useEntryCancellation";
 import { useNotSavedToast } from "@/hooks/useNotSavedToast";
 import { hideToast } from "@/ui";
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useRoundMenu } from "@/hooks/useRoundMenu";
+import { useRoundMenu } from "@/hooks/round/useRoundMenu";
 import { IconButton, Row } from "@/ui";
 
 export function RoundHeaderActions() {

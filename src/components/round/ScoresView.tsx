@@ -28,7 +28,7 @@ export function ScoresView({ tab }: ScoresViewProps) {
     height: window.height - ESTIMATED_CHROME_HEIGHT,
   });
   return (
-    <View onLayout={onLayout} style={styles.area}>
+    <View onLayout={(event) => tab !== "games" && onLayout(event)} style={styles.area}>
       {tab === "list" && (status === "finished" ? <FinalRanking /> : <TileGrid area={size} />)}
       {tab === "table" && <ScoreTable area={size} />}
       {tab === "games" && <GameHistory />}

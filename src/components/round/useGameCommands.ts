@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useEntryCommands } from "@/contexts/EntryContext";
 import { useOpenRound } from "@/contexts/RoundContext";
-import { useGameRemoval } from "@/hooks/useGameRemoval";
+import { useGameRemoval } from "@/hooks/round/useGameRemoval";
 import { useRoundPlayers } from "@/hooks/useRoundPlayers";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import { formatGameResult } from "@/i18n/gameNotation";

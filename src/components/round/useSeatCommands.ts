@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useEntryCommands } from "@/contexts/EntryContext";
 import { useOpenRound } from "@/contexts/RoundContext";
 import { useServices } from "@/contexts/ServicesContext";
-import { useRoundAction } from "@/hooks/useRoundAction";
+import { useRoundAction } from "@/hooks/round/useRoundAction";
 import { useRoundPlayers } from "@/hooks/useRoundPlayers";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import { formatRoundError } from "@/i18n/errorText";

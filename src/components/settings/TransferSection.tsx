@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useSavedSettings } from "@/contexts/SettingsContext";
-import { useFileImport } from "@/hooks/useFileImport";
+import { useFileImport } from "@/hooks/transfer/useFileImport";
+import { useFullExport } from "@/hooks/transfer/useFullExport";
+import { useRoundExportSheet } from "@/hooks/transfer/useRoundExportSheet";
 import { useFormatters } from "@/hooks/useFormatters";
-import { useFullExport } from "@/hooks/useFullExport";
-import { useRoundExportSheet } from "@/hooks/useRoundExportSheet";
 import { Card, ListRow, Section, Spinner } from "@/ui";
 
 export function TransferSection() {

@@ -1,8 +1,8 @@
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
-import type { SetupValues } from "@/hooks/useSetupForm";
-import { useSetupSeats } from "@/hooks/useSetupSeats";
+import type { SetupValues } from "@/hooks/new-round/useSetupForm";
+import { useSetupSeats } from "@/hooks/new-round/useSetupSeats";
 import { IconButton, Row, TextInput } from "@/ui";
 
 /** Return creates the player and seats them, and the keyboard stays open for the next name. */

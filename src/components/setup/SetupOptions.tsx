@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { RateField } from "@/components/shared/RateField";
-import type { SetupValues } from "@/hooks/useSetupForm";
+import type { SetupValues } from "@/hooks/new-round/useSetupForm";
 import { shortenName } from "@/i18n/roundText";
 import type { RoundPlayer } from "@/lib/players/roundPlayers";
 import { countHouseRules } from "@/lib/round/ruleUsage";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useFileImport } from "@/hooks/useFileImport";
+import { useFileImport } from "@/hooks/transfer/useFileImport";
 import { formatImportFailure } from "@/i18n/importText";
 import type { ImportFailure } from "@/lib/import-export/importSource";
 import { Button } from "@/ui";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import type { ResolutionsByRoundId } from "@/hooks/useImportFlow";
+import type { ResolutionsByRoundId } from "@/hooks/transfer/useImportFlow";
 import type { ConflictResolution } from "@/lib/import-export/buildImportBatch";
 import { countImportChanges } from "@/lib/import-export/countImportChanges";
 import type { ImportPlan } from "@/lib/import-export/planImport";

@@ -65,6 +65,8 @@ export const skat: Translated<typeof english> = {
     nullHand: "Null H",
     nullOuvert: "Null O",
     nullOuvertHand: "Null OH",
+    passed: "eingep.",
+    durchmarsch: "Durchm.",
     bock: "B",
     ramsch: "R",
   },

@@ -62,6 +62,8 @@ export const skat = {
     nullHand: "Null H",
     nullOuvert: "Null O",
     nullOuvertHand: "Null OH",
+    passed: "passed",
+    durchmarsch: "Durchm.",
     bock: "B",
     ramsch: "R",
   },

@@ -1,6 +1,6 @@
 import { useFormContext, useWatch } from "react-hook-form";
 import { HouseRulesFields } from "@/components/setup/HouseRulesFields";
-import type { SetupValues } from "@/hooks/useSetupForm";
+import type { SetupValues } from "@/hooks/new-round/useSetupForm";
 import { Screen, ScrollBody } from "@/ui";
 
 export function SetupHouseRulesScreen() {

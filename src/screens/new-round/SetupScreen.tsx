@@ -4,10 +4,10 @@ import { NewPlayerRow } from "@/components/setup/NewPlayerRow";
 import { SeatList } from "@/components/setup/SeatList";
 import { SetupOptions } from "@/components/setup/SetupOptions";
 import { UnseatedPlayerChips } from "@/components/setup/UnseatedPlayerChips";
+import { useRoundStart } from "@/hooks/new-round/useRoundStart";
+import { getFirstDealerId, type SetupValues } from "@/hooks/new-round/useSetupForm";
+import { useSetupSeats } from "@/hooks/new-round/useSetupSeats";
 import { useRoundPlayers } from "@/hooks/useRoundPlayers";
-import { useRoundStart } from "@/hooks/useRoundStart";
-import { getFirstDealerId, type SetupValues } from "@/hooks/useSetupForm";
-import { useSetupSeats } from "@/hooks/useSetupSeats";
 import { Button, FieldError, Screen, Section } from "@/ui";
 
 const NO_NAME_SNAPSHOTS = {};

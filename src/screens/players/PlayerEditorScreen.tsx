@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { PhotoField } from "@/components/players/PhotoField";
-import { usePlayerForm } from "@/hooks/usePlayerForm";
+import { usePlayerForm } from "@/hooks/players/usePlayerForm";
 import type { RootScreenProps } from "@/navigators/paramLists";
 import { Button, FormField, Screen, ScrollBody } from "@/ui";
 

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { JackFan } from "@/components/round-list/JackFan";
 import { RoundCardList } from "@/components/round-list/RoundCardList";
 import { StoreErrorState } from "@/components/storage/StoreErrorState";
-import { useFileImport } from "@/hooks/useFileImport";
-import { useRoundListing } from "@/hooks/useRoundListing";
+import { useRoundListing } from "@/hooks/round-list/useRoundListing";
+import { useFileImport } from "@/hooks/transfer/useFileImport";
 import { Button, EmptyState, IconButton, LoadingState, TabScreen } from "@/ui";
 
 export function RoundListScreen() {

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { RoundFrame } from "@/components/round/RoundFrame";
 import { HouseRulesFields } from "@/components/setup/HouseRulesFields";
 import { useOpenRound } from "@/contexts/RoundContext";
-import { useQueueOptions } from "@/hooks/useQueueOptions";
-import { useRoundAction } from "@/hooks/useRoundAction";
+import { useQueueOptions } from "@/hooks/round/useQueueOptions";
+import { useRoundAction } from "@/hooks/round/useRoundAction";
 import { updateRoundOptions } from "@/lib/round/roundActions";
 import { Card, ListRow, ScrollBody, Section } from "@/ui";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { RoundFrame } from "@/components/round/RoundFrame";
 import { UnseatedPlayerChips } from "@/components/setup/UnseatedPlayerChips";
 import { useOpenRound } from "@/contexts/RoundContext";
-import { useLateJoinerForm } from "@/hooks/useLateJoinerForm";
+import { useLateJoinerForm } from "@/hooks/round/useLateJoinerForm";
 import { useRoundPlayers } from "@/hooks/useRoundPlayers";
 import { shortenName } from "@/i18n/roundText";
 import { Button, ChipGroup, FormField, ScrollBody, Section } from "@/ui";

@@ -2,8 +2,9 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { EntryHint } from "@/components/round/EntryHint";
 import { ActionBar } from "@/components/round/list/ActionBar";
-import { EntryHint } from "@/components/round/list/EntryHint";
+import { ACTION_BUTTON_HEIGHT } from "@/components/round/list/ActionButton";
 import { RoundFrame } from "@/components/round/RoundFrame";
 import { SaveBar } from "@/components/round/SaveBar";
 import { SCORE_TABS, ScoresView, type ScoreTab } from "@/components/round/ScoresView";
@@ -18,12 +19,17 @@ export function ScoresScreen({ navigation }: RoundScreenProps<"Scores">) {
   // A toast that offers a restore would cover the footer of the next screen.
   useEffect(() => navigation.addListener("blur", hideToast), [navigation]);
 
+  // List and Table have footers of one height, so that switching needs no second layout pass.
   const footer = (
     <>
-      {tab === "list" && <EntryHint />}
+      {tab !== "games" && <EntryHint tab={tab} />}
       <SaveBar />
       {tab === "list" && <ActionBar />}
-      {tab === "table" && <ExportImageButton />}
+      {tab === "table" && (
+        <View style={styles.exportButton}>
+          <ExportImageButton />
+        </View>
+      )}
     </>
   );
 
@@ -42,5 +48,6 @@ export function ScoresScreen({ navigation }: RoundScreenProps<"Scores">) {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  exportButton: { minHeight: ACTION_BUTTON_HEIGHT, justifyContent: "flex-end" },
   tabs: { paddingHorizontal: theme.space(4) },
 }));

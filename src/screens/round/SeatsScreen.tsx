@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { RoundFrame } from "@/components/round/RoundFrame";
 import { SeatList } from "@/components/setup/SeatList";
 import { useOpenRound } from "@/contexts/RoundContext";
-import { useRoundAction } from "@/hooks/useRoundAction";
+import { useRoundAction } from "@/hooks/round/useRoundAction";
 import { useRoundPlayers } from "@/hooks/useRoundPlayers";
 import { removePlayer, reorderSeats } from "@/lib/round/seatActions";
 import type { RoundScreenProps } from "@/navigators/paramLists";

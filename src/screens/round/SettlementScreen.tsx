@@ -6,8 +6,8 @@ import { PaymentSection } from "@/components/round/settlement/PaymentSection";
 import { SettlementActions } from "@/components/round/settlement/SettlementActions";
 import { SettlementModeSection } from "@/components/round/settlement/SettlementModeSection";
 import { useOpenRound } from "@/contexts/RoundContext";
+import { useRoundSettlement } from "@/hooks/round/useRoundSettlement";
 import { useFormatters } from "@/hooks/useFormatters";
-import { useRoundSettlement } from "@/hooks/useRoundSettlement";
 import type { RoundScreenProps } from "@/navigators/paramLists";
 import { HeaderTitle, ScrollBody } from "@/ui";
 

@@ -2,7 +2,7 @@ import { ImportProgress } from "@/components/transfer/ImportProgress";
 import { ImportRejection } from "@/components/transfer/ImportRejection";
 import { ImportResult } from "@/components/transfer/ImportResult";
 import { ImportSummary } from "@/components/transfer/ImportSummary";
-import { useImportFlow } from "@/hooks/useImportFlow";
+import { useImportFlow } from "@/hooks/transfer/useImportFlow";
 import type { RootScreenProps } from "@/navigators/paramLists";
 
 export function ImportScreen({ route }: RootScreenProps<"Import">) {

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useEntryCancellation } from "@/hooks/useEntryCancellation";
+import { useEntryCancellation } from "@/hooks/round/useEntryCancellation";
 import { IconButton } from "@/ui";
 
 export const EntryCloseButton = memo(function EntryCloseButton() {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { type EntrySession, useEntryState } from "@/contexts/EntryContext";
-import { useEntrySubmission } from "@/hooks/useEntrySubmission";
+import { useEntrySubmission } from "@/hooks/round/useEntrySubmission";
 import type { EntryForm } from "@/lib/entry/entryForm";
 import { DeclarationFooter } from "./DeclarationFooter";
 import { RamschFooter } from "./RamschFooter";

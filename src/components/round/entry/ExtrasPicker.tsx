@@ -89,6 +89,6 @@ export function ExtrasPicker({ form, dispatch }: EntrySectionProps) {
 
 const styles = StyleSheet.create((theme) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: theme.space(1.5) },
-  thirdWidth: { flexGrow: 1, flexBasis: "30%" },
-  halfWidth: { flexGrow: 1, flexBasis: "45%" },
+  thirdWidth: { flexGrow: 1, flexBasis: "30%", paddingHorizontal: theme.space(1.5) },
+  halfWidth: { flexGrow: 1, flexBasis: "45%", paddingHorizontal: theme.space(4) },
 }));

@@ -1,6 +1,8 @@
 import { StyleSheet } from "react-native-unistyles";
 import { Icon, type IconName, Spinner, Text, Touchable, useIsSlow } from "@/ui";
 
+export const ACTION_BUTTON_HEIGHT = 58;
+
 interface ActionButtonProps {
   label: string;
   icon: IconName;
@@ -50,7 +52,7 @@ const styles = StyleSheet.create((theme) => ({
   button: (isAccented: boolean) => ({
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: 58,
+    minHeight: ACTION_BUTTON_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
     gap: 2,

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useOpenRound } from "@/contexts/RoundContext";
+import type { RoundSettlement } from "@/hooks/round/useRoundSettlement";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useRoundPlayers } from "@/hooks/useRoundPlayers";
-import type { RoundSettlement } from "@/hooks/useRoundSettlement";
 import { Card, Section } from "@/ui";
 import { BalanceRow } from "./BalanceRow";
 

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useOpenRound } from "@/contexts/RoundContext";
+import type { RoundSettlement } from "@/hooks/round/useRoundSettlement";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useRoundPlayers } from "@/hooks/useRoundPlayers";
-import type { RoundSettlement } from "@/hooks/useRoundSettlement";
 import { formatNoPayments, formatPayment } from "@/i18n/settlementText";
 import { Card, ListRow, Section } from "@/ui";
 import { PaymentRow } from "./PaymentRow";

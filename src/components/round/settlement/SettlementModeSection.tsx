@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useOpenRound } from "@/contexts/RoundContext";
-import { useRoundAction } from "@/hooks/useRoundAction";
+import { useRoundAction } from "@/hooks/round/useRoundAction";
 import { updateRoundOptions } from "@/lib/round/roundActions";
 import { SETTLEMENT_MODES, type SettlementMode } from "@/lib/schema/round";
 import { ChipGroup, Section } from "@/ui";

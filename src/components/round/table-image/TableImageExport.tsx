@@ -2,7 +2,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { PixelRatio, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useImageSharing } from "@/hooks/useImageSharing";
+import { useImageSharing } from "@/hooks/round/useImageSharing";
 import { useRoundPlayers } from "@/hooks/useRoundPlayers";
 import type { Round } from "@/lib/schema/round";
 import type { ScoreSheet } from "@/lib/scoring/scoreSheet";

@@ -1,9 +1,9 @@
 import { useSavedPlayers } from "@/contexts/PlayersContext";
+import { usePendingTask } from "@/hooks/usePendingTask";
 import { buildRoundExportFile, serializeExportFile } from "@/lib/import-export/buildExportFile";
 import { getRoundFileName } from "@/lib/import-export/exportFileName";
 import type { Round } from "@/lib/schema/round";
 import { useFileSharing } from "./useFileSharing";
-import { usePendingTask } from "./usePendingTask";
 
 interface RoundExport {
   /** Shares `round` as given, so unsaved games are included. */

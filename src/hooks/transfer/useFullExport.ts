@@ -2,20 +2,20 @@ import { useTranslation } from "react-i18next";
 import { useSavedPlayers } from "@/contexts/PlayersContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { useSavedSettings } from "@/contexts/SettingsContext";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useFormatters } from "@/hooks/useFormatters";
+import { useNotReadToast } from "@/hooks/useNotReadToast";
+import { useNotSavedToast } from "@/hooks/useNotSavedToast";
+import { usePendingTask } from "@/hooks/usePendingTask";
+import { useProgress } from "@/hooks/useProgress";
 import { formatRoundTitle } from "@/i18n/roundText";
 import { buildExportFile, serializeExportFile } from "@/lib/import-export/buildExportFile";
 import { getFullExportFileName } from "@/lib/import-export/exportFileName";
 import type { RoundSummary } from "@/lib/schema/roundSummary";
 import type { RoundListing } from "@/services/store/types";
 import { showToast } from "@/ui";
-import { loadListedRounds } from "./transfer/loadListedRounds";
-import { useConfirmation } from "./useConfirmation";
+import { loadListedRounds } from "./loadListedRounds";
 import { useFileSharing } from "./useFileSharing";
-import { useFormatters } from "./useFormatters";
-import { useNotReadToast } from "./useNotReadToast";
-import { useNotSavedToast } from "./useNotSavedToast";
-import { usePendingTask } from "./usePendingTask";
-import { useProgress } from "./useProgress";
 
 const MAX_NAMED_ROUND_COUNT = 5;
 

@@ -1,13 +1,13 @@
 import { ok } from "neverthrow";
 import { useTranslation } from "react-i18next";
 import { type RoundChange, useOpenRound, useRoundCommands } from "@/contexts/RoundContext";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useNotSavedToast } from "@/hooks/useNotSavedToast";
+import { useRoundPlayers } from "@/hooks/useRoundPlayers";
 import { formatRoundError } from "@/i18n/errorText";
 import type { RoundAction, RoundError } from "@/lib/round/types";
 import { hideToast, showToast } from "@/ui";
-import { useConfirmation } from "./useConfirmation";
-import { useNotSavedToast } from "./useNotSavedToast";
 import { usePlayAgain } from "./usePlayAgain";
-import { useRoundPlayers } from "./useRoundPlayers";
 
 /** A toast whose button restores the round as it was before the action. */
 interface RestoreOffer {

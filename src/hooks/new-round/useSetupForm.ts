@@ -1,9 +1,9 @@
 import { useForm } from "react-hook-form";
 import { useSavedPlayers } from "@/contexts/PlayersContext";
 import { useSavedSettings } from "@/contexts/SettingsContext";
+import { useFormatters } from "@/hooks/useFormatters";
 import { NO_HOUSE_RULES } from "@/lib/round/roundActions";
 import type { RoundTemplate } from "@/lib/round/roundTemplate";
-import { useFormatters } from "./useFormatters";
 
 export interface SetupValues extends Omit<RoundTemplate, "rateCents" | "rateDivisor" | "dealerId"> {
   /** Null until the scorekeeper chooses. */

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { useRoundListing } from "./useRoundListing";
+import { useRoundListing } from "@/hooks/round-list/useRoundListing";
 
 /** Returns the number of rounds by player id, or null while the rounds index is unavailable. */
 export function useRoundCounts(): ReadonlyMap<string, number> | null {

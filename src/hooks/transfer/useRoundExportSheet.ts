@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/contexts/ServicesContext";
+import { useFormatters } from "@/hooks/useFormatters";
+import { useNotReadToast } from "@/hooks/useNotReadToast";
 import { formatRoundDetails, formatRoundTitle } from "@/i18n/roundText";
 import type { RoundSummary } from "@/lib/schema/roundSummary";
 import type { RoundListing } from "@/services/store/types";
 import { type SheetOption, showToast, useOptionSheet } from "@/ui";
-import { useFormatters } from "./useFormatters";
-import { useNotReadToast } from "./useNotReadToast";
 import { useRoundExport } from "./useRoundExport";
 
 /** Returns a function that lists the saved rounds in the option sheet and exports the chosen one. */

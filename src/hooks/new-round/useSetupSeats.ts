@@ -1,7 +1,7 @@
 import { useFormContext } from "react-hook-form";
+import { useNamedPlayer } from "@/hooks/players/useNamedPlayer";
 import { getNameKey } from "@/lib/players/playerName";
 import type { Player } from "@/lib/schema/player";
-import { useNamedPlayer } from "./useNamedPlayer";
 import type { SetupValues } from "./useSetupForm";
 
 /** Changes the seats of the New round form. */

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { ResultAsync } from "neverthrow";
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/contexts/ServicesContext";
+import { usePendingTask } from "@/hooks/usePendingTask";
 import { showToast } from "@/ui";
-import { readImportSource } from "./transfer/importTasks";
-import { usePendingTask } from "./usePendingTask";
+import { readImportSource } from "./importTasks";
 
 /** Returns a function that opens the file picker and then the Import screen. */
 export function useFileImport(): () => void {

@@ -3,16 +3,16 @@ import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSavedPlayers } from "@/contexts/PlayersContext";
 import { useServices } from "@/contexts/ServicesContext";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useNotReadToast } from "@/hooks/useNotReadToast";
+import { usePendingTask } from "@/hooks/usePendingTask";
+import { useProgress } from "@/hooks/useProgress";
 import type { ConflictResolution } from "@/lib/import-export/buildImportBatch";
 import { countImportChanges, type ImportChanges } from "@/lib/import-export/countImportChanges";
 import type { ImportFailure, ImportSource } from "@/lib/import-export/importSource";
 import type { ImportPlan } from "@/lib/import-export/planImport";
 import { showToast } from "@/ui";
-import { prepareImport, writeImport } from "./transfer/importTasks";
-import { useConfirmation } from "./useConfirmation";
-import { useNotReadToast } from "./useNotReadToast";
-import { usePendingTask } from "./usePendingTask";
-import { useProgress } from "./useProgress";
+import { prepareImport, writeImport } from "./importTasks";
 
 export type ResolutionsByRoundId = Record<string, ConflictResolution>;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect } from "react";
 import { useServices } from "@/contexts/ServicesContext";
-import { useStoreQuery } from "./useStoreQuery";
+import { useStoreQuery } from "@/hooks/useStoreQuery";
 
 /** Reads the rounds index, and reads it again whenever the screen regains focus. */
 export function useRoundListing() {

@@ -2,15 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useOpenRound } from "@/contexts/RoundContext";
+import { useNamedPlayer } from "@/hooks/players/useNamedPlayer";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { usePendingTask } from "@/hooks/usePendingTask";
+import { useRoundPlayers } from "@/hooks/useRoundPlayers";
 import { formatNameError } from "@/i18n/errorText";
 import { findPlayerByName } from "@/lib/players/playerName";
 import { addPlayer, getDefaultStartingScore } from "@/lib/round/seatActions";
 import { showToast } from "@/ui";
-import { useDiscardGuard } from "./useDiscardGuard";
-import { useNamedPlayer } from "./useNamedPlayer";
-import { usePendingTask } from "./usePendingTask";
 import { useRoundAction } from "./useRoundAction";
-import { useRoundPlayers } from "./useRoundPlayers";
 
 interface LateJoinerValues {
   name: string;

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useSavedPlayers } from "@/contexts/PlayersContext";
+import { useConfirmation } from "@/hooks/useConfirmation";
 import type { Player } from "@/lib/schema/player";
 import { showToast } from "@/ui";
-import { useConfirmation } from "./useConfirmation";
 import { usePhotoCleanup } from "./usePhotoCleanup";
 
 /** Returns a function that asks, then deletes a player. It resolves to true if they were deleted. */

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { useOpenRound } from "@/contexts/RoundContext";
+import { useRoundPlayers } from "@/hooks/useRoundPlayers";
 import { formatGameResult } from "@/i18n/gameNotation";
 import { deleteGame, undoLastGame } from "@/lib/round/gameActions";
 import type { RoundAction } from "@/lib/round/types";
 import type { Game } from "@/lib/schema/game";
 import { useRoundAction } from "./useRoundAction";
-import { useRoundPlayers } from "./useRoundPlayers";
 
 /** Removes games, with a toast that names the game and offers to restore it. */
 export function useGameRemoval() {

@@ -3,14 +3,14 @@ import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSavedPlayers } from "@/contexts/PlayersContext";
 import { useServices } from "@/contexts/ServicesContext";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useNotSavedToast } from "@/hooks/useNotSavedToast";
+import { usePendingTask } from "@/hooks/usePendingTask";
 import { parseRate } from "@/lib/round/rate";
 import { createRound } from "@/lib/round/roundActions";
 import type { Player } from "@/lib/schema/player";
 import type { Round } from "@/lib/schema/round";
 import { MIN_ACTIVE_PLAYER_COUNT } from "@/lib/scoring/seating";
-import { useDiscardGuard } from "./useDiscardGuard";
-import { useNotSavedToast } from "./useNotSavedToast";
-import { usePendingTask } from "./usePendingTask";
 import { getFirstDealerId, type SetupValues } from "./useSetupForm";
 import { useSetupSeats } from "./useSetupSeats";
 

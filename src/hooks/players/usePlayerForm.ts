@@ -3,13 +3,13 @@ import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSavedPlayers } from "@/contexts/PlayersContext";
+import { usePendingTask } from "@/hooks/usePendingTask";
+import { useSaveAndClose } from "@/hooks/useSaveAndClose";
 import { formatNameError } from "@/i18n/errorText";
 import { validatePlayerName } from "@/lib/players/playerName";
 import { type Player, playerNameSchema } from "@/lib/schema/player";
-import { usePendingTask } from "./usePendingTask";
 import { usePhotoCleanup } from "./usePhotoCleanup";
 import { usePlayerDeletion } from "./usePlayerDeletion";
-import { useSaveAndClose } from "./useSaveAndClose";
 
 export type PlayerFormValues = Pick<Player, "name" | "photoUri">;
 

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/contexts/ServicesContext";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useFormatters } from "@/hooks/useFormatters";
 import { formatRoundTitle } from "@/i18n/roundText";
 import type { RoundSummary } from "@/lib/schema/roundSummary";
 import { showToast } from "@/ui";
-import { useConfirmation } from "./useConfirmation";
-import { useFormatters } from "./useFormatters";
 
 /** Returns a function that deletes a round after a confirmation, and then calls `onSettled`. */
 export function useRoundDeletion(onSettled: () => void): (summary: RoundSummary) => Promise<void> {

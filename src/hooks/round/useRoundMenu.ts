@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useOpenRound } from "@/contexts/RoundContext";
+import { useRoundExport } from "@/hooks/transfer/useRoundExport";
+import { useFormatters } from "@/hooks/useFormatters";
 import { formatRoundTitle } from "@/i18n/roundText";
 import { finishRound, reopenRound } from "@/lib/round/roundActions";
 import { isBierlachsLimitReached } from "@/lib/scoring/standings";
 import { type SheetOption, useOptionSheet } from "@/ui";
-import { useFormatters } from "./useFormatters";
 import { usePlayAgain } from "./usePlayAgain";
 import { useQueueOptions } from "./useQueueOptions";
 import { useRoundAction } from "./useRoundAction";
-import { useRoundExport } from "./useRoundExport";
 
 /** Returns a function that shows the round's rarer actions. */
 export function useRoundMenu(): () => void {

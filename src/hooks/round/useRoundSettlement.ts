@@ -1,11 +1,11 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useOpenRound } from "@/contexts/RoundContext";
+import { useFormatters } from "@/hooks/useFormatters";
+import { useRoundPlayers } from "@/hooks/useRoundPlayers";
 import type { SettlementTextContext } from "@/i18n/settlementText";
 import { computeSettlement, type Settlement } from "@/lib/scoring/settlement";
 import { computeStandings, sortByRank } from "@/lib/scoring/standings";
-import { useFormatters } from "./useFormatters";
-import { useRoundPlayers } from "./useRoundPlayers";
 
 export interface RoundSettlement {
   /** Its `entries` are in rank order. */

@@ -1,5 +1,5 @@
 import { useEntryCommands, useEntryState } from "@/contexts/EntryContext";
-import { useDiscardConfirmation } from "./useDiscardConfirmation";
+import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 
 /** Returns a function that closes Game entry. It asks first if card points would be lost. */
 export function useEntryCancellation(): () => Promise<void> {

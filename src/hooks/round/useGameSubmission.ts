@@ -2,14 +2,14 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 import { useOpenRound } from "@/contexts/RoundContext";
 import { useServices } from "@/contexts/ServicesContext";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useRoundPlayers } from "@/hooks/useRoundPlayers";
 import { formatGameResult } from "@/i18n/gameNotation";
 import { createEntryAction, type EntryTarget } from "@/lib/entry/entryTarget";
 import { finishRound, isListComplete } from "@/lib/round/roundActions";
 import type { Round } from "@/lib/schema/round";
 import type { Deal, GameInput } from "@/lib/scoring/types";
-import { useConfirmation } from "./useConfirmation";
 import { useRoundAction } from "./useRoundAction";
-import { useRoundPlayers } from "./useRoundPlayers";
 
 type SubmitGame = (target: EntryTarget, input: GameInput, deal: Deal) => Promise<boolean>;
 
