@@ -43,3 +43,8 @@ div:has(> input[role="switch"]) > div:nth-child(2) {
 [data-testid^="drag-"] {
   touch-action: none;
 }
+
+/* A browser would let the Tab key reach the hidden overlay, which lies beside the screen. */
+[data-testid="overlay"][aria-hidden="true"] {
+  visibility: hidden;
+}

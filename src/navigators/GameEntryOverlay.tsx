@@ -1,8 +1,11 @@
-import { type ReactNode, useDeferredValue } from "react";
+import { type ReactNode, startTransition, useEffect, useState } from "react";
 import { useEntryState } from "@/contexts/EntryContext";
 import { RoundContext } from "@/contexts/RoundContext";
 import { GameEntryScreen } from "@/screens/round/GameEntryScreen";
 import { Overlay } from "@/ui";
+
+/** The hidden form mounts in the background, after the transition into the round has ended. */
+const PRELOAD_DELAY_MS = 450;
 
 interface GameEntryOverlayProps {
   children: ReactNode;
@@ -15,8 +18,13 @@ interface GameEntryOverlayProps {
 export function GameEntryOverlay({ children }: GameEntryOverlayProps) {
   const state = useEntryState();
   const isOpen = state?.isOpen ?? false;
-  // The hidden form mounts in the background, after the round's first frame.
-  const isPreloaded = useDeferredValue(true, false);
+  const [isPreloaded, setIsPreloaded] = useState(false);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => startTransition(() => setIsPreloaded(true)), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   const content = state && (isOpen || isPreloaded) && (
     <RoundContext value={state.session.round}>
       <GameEntryScreen session={state.session} form={state.form} />

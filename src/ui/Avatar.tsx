@@ -27,33 +27,43 @@ export const Avatar = memo(function Avatar({
 }: AvatarProps) {
   const [failedUri, setFailedUri] = useState<string | null>(null);
   return (
-    <View aria-hidden style={styles.circle(size, colorIndex, ringColor)}>
-      {imageUri && imageUri !== failedUri ? (
-        <Image
-          testID="avatar-photo"
-          source={{ uri: imageUri }}
-          onError={() => setFailedUri(imageUri)}
-          style={styles.image}
-        />
-      ) : (
-        <Text size={Math.round(size * 0.4)} weight="bold" color="onPlayer" allowFontScaling={false}>
-          {getInitials(name)}
-        </Text>
-      )}
+    <View aria-hidden style={styles.circle(size, ringColor)}>
+      <View style={styles.fill(colorIndex)}>
+        {imageUri && imageUri !== failedUri ? (
+          <Image
+            testID="avatar-photo"
+            source={{ uri: imageUri }}
+            onError={() => setFailedUri(imageUri)}
+            style={styles.image}
+          />
+        ) : (
+          <Text
+            size={Math.round(size * 0.4)}
+            weight="bold"
+            color="onPlayer"
+            allowFontScaling={false}
+          >
+            {getInitials(name)}
+          </Text>
+        )}
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create((theme) => ({
-  circle: (size: number, colorIndex: number, ringColor: ColorName | undefined) => ({
+  circle: (size: number, ringColor: ColorName | undefined) => ({
     width: size,
     height: size,
     overflow: "hidden",
-    alignItems: "center",
-    justifyContent: "center",
     borderRadius: size / 2,
     borderWidth: ringColor ? 2 : 0,
     borderColor: ringColor && theme.colors[ringColor],
+  }),
+  fill: (colorIndex: number) => ({
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
     backgroundColor: theme.playerFills[colorIndex],
   }),
   image: { width: "100%", height: "100%" },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { ColorName } from "@/theme/themes";
@@ -15,7 +16,7 @@ interface IconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   color,
@@ -34,7 +35,7 @@ export function IconButton({
       <Icon name={icon} size={size} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   button: {

@@ -1,61 +1,55 @@
-import { type ReactNode, useEffect } from "react";
-import { Keyboard, View } from "react-native";
+import { type ReactNode, useLayoutEffect } from "react";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { ToastClearanceContext } from "./ToastProvider";
 import { hideToast } from "./toast";
 
-const SLIDE_DISTANCE = 24;
-const FILL_STYLE = { flex: 1 };
+const SLIDE_DISTANCE = 12;
+const LAYER_STYLE = { position: "absolute", inset: 0 } as const;
 const ignoreClearance = () => {};
 
 interface OverlayProps {
   isVisible: boolean;
-  /** The full-screen layer. It stays mounted while it is hidden. */
+  /** The full-screen layer. While it is hidden, it stays mounted and laid out beside the screen. */
   content: ReactNode;
   /** What the layer covers. */
   children: ReactNode;
 }
 
-/** A modal layer that opens and closes without mounting or unmounting anything. */
+/** A modal layer that opens and closes without mounting or laying out anything. */
 export function Overlay({ isVisible, content, children }: OverlayProps) {
-  const offset = useSharedValue(SLIDE_DISTANCE);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const { width } = useWindowDimensions();
+  const visibility = useSharedValue(0);
+  const offset = useSharedValue(0);
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: visibility.get() ? 0 : -width }, { translateY: offset.get() }],
+  }));
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isVisible) return;
     hideToast();
+    visibility.set(1);
+    offset.set(SLIDE_DISTANCE);
     offset.set(withTiming(0, { duration: 140 }));
     return () => {
       Keyboard.dismiss();
-      offset.set(SLIDE_DISTANCE);
+      visibility.set(0);
     };
-  }, [isVisible, offset]);
+  }, [isVisible, visibility, offset]);
 
   return (
     <>
       <View aria-hidden={isVisible} style={styles.covered}>
         {children}
       </View>
-      <View style={[styles.layer, !isVisible && styles.hidden]}>
-        <Animated.View style={[FILL_STYLE, slideStyle]}>
-          <ToastClearanceContext value={ignoreClearance}>{content}</ToastClearanceContext>
-        </Animated.View>
-      </View>
+      <Animated.View testID="overlay" aria-hidden={!isVisible} style={[LAYER_STYLE, positionStyle]}>
+        <ToastClearanceContext value={ignoreClearance}>{content}</ToastClearanceContext>
+      </Animated.View>
     </>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   covered: { flex: 1 },
-  layer: {
-    position: "absolute",
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    overflow: "hidden",
-    backgroundColor: theme.colors.roundBackground,
-  },
-  hidden: { display: "none" },
-}));
+});

@@ -6,15 +6,13 @@ import {
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { MAX_FONT_SCALE } from "./Text";
 
-export type TextInputHandle = NativeTextInput;
-
 export interface TextInputProps extends NativeTextInputProps {
   /** The accessibility label. */
   label: string;
   /** `outlined` stands alone. `number` and `bare` sit inside a row of a card. */
   variant?: "outlined" | "number" | "bare";
   hasError?: boolean;
-  ref?: Ref<TextInputHandle>;
+  ref?: Ref<NativeTextInput>;
 }
 
 export function TextInput({

@@ -27,7 +27,7 @@ export { SegmentedControl } from "./SegmentedControl";
 export { Spinner } from "./Spinner";
 export { TAB_BAR_HEIGHT, TabScreen } from "./TabScreen";
 export { Text } from "./Text";
-export { TextInput, type TextInputHandle } from "./TextInput";
+export { TextInput } from "./TextInput";
 export { ToastProvider } from "./ToastProvider";
 export { Toggle } from "./Toggle";
 export { Touchable } from "./Touchable";

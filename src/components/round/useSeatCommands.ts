@@ -7,10 +7,9 @@ import { useRoundPlayers } from "@/hooks/useRoundPlayers";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import { formatRoundError } from "@/i18n/errorText";
 import { getNextDeal } from "@/lib/round/deals";
-import { setDealer, setPlayerActive } from "@/lib/round/seatActions";
-import { getActivePlayerIds } from "@/lib/scoring/seating";
+import { setPlayerActive } from "@/lib/round/seatActions";
 import { showToast } from "@/ui";
-import { usePlayerSheet } from "./usePlayerSheet";
+import { useDealerSheet } from "./useDealerSheet";
 
 /** The commands behind the tiles and the table's names. */
 export function useSeatCommands() {
@@ -20,16 +19,7 @@ export function useSeatCommands() {
   const round = useOpenRound();
   const { getName } = useRoundPlayers(round);
   const runAction = useRoundAction();
-  const showPlayerSheet = usePlayerSheet();
-
-  const chooseDealer = useStableCallback(() =>
-    showPlayerSheet({
-      title: t("round.setDealerTitle"),
-      playerIds: getActivePlayerIds(round),
-      selectedId: round.dealerId,
-      onSelect: (playerId) => runAction((latest) => setDealer(latest, playerId)),
-    }),
-  );
+  const chooseDealer = useStableCallback(useDealerSheet());
 
   const togglePlayerActive = useStableCallback((playerId: string) => {
     haptics.playSelection();
@@ -63,5 +53,5 @@ export function useSeatCommands() {
     openEntry({ mode: "record", declarerId: playerId });
   });
 
-  return { chooseDealer, togglePlayerActive, selectDeclarer };
+  return { togglePlayerActive, selectDeclarer };
 }

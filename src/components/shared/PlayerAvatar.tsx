@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useServices } from "@/contexts/ServicesContext";
 import type { Player } from "@/lib/schema/player";
 import type { ColorName } from "@/theme/themes";
@@ -9,7 +10,11 @@ interface PlayerAvatarProps {
   ringColor?: ColorName;
 }
 
-export function PlayerAvatar({ player, size = 32, ringColor }: PlayerAvatarProps) {
+export const PlayerAvatar = memo(function PlayerAvatar({
+  player,
+  size = 32,
+  ringColor,
+}: PlayerAvatarProps) {
   const { photos } = useServices();
   return (
     <Avatar
@@ -20,4 +25,4 @@ export function PlayerAvatar({ player, size = 32, ringColor }: PlayerAvatarProps
       ringColor={ringColor}
     />
   );
-}
+});

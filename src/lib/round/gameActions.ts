@@ -10,7 +10,7 @@ import { normalizeRound } from "./normalizeRound";
 import type { RoundError, RoundResult } from "./types";
 
 /** The parts of a past deal that a correction can change. */
-export type DealChanges = Partial<Pick<Deal, "dealerId" | "bock">>;
+type DealChanges = Partial<Pick<Deal, "dealerId" | "bock">>;
 
 function findGame(round: Round, gameId: string | undefined): Result<Game, RoundError> {
   const game = round.games.find(({ id }) => id === gameId);

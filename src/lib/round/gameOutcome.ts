@@ -3,7 +3,7 @@ import { getSignedValue } from "../scoring/gameValue";
 import { computeRamschValue } from "../scoring/ramsch";
 import { getGameInput } from "./gameInput";
 
-export interface GameOutcome {
+interface GameOutcome {
   /** The declarer, or the players with the most card points in a Ramsch. Empty for a passed deal. */
   playerIds: string[];
   /** The stored value with its sign, doubled for a lost declarer's game. Excludes bonuses. */

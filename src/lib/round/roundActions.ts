@@ -24,7 +24,7 @@ export interface RoundSetup
 }
 
 /** The options that can change during a round. None of them re-scores a game. */
-export type RoundOptions = Rate &
+type RoundOptions = Rate &
   Omit<HouseRules, "officialFivePlayerTable"> &
   Pick<Round, "title" | "settlementMode">;
 

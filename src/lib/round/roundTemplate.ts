@@ -8,7 +8,7 @@ export interface RoundTemplate
   houseRules: HouseRules;
 }
 
-export function getHouseRules(round: Round): HouseRules {
+function getHouseRules(round: Round): HouseRules {
   const { listLength, officialFivePlayerTable, schieberamsch, bockTriggers, ramschAfterBock } =
     round;
   return { listLength, officialFivePlayerTable, schieberamsch, bockTriggers, ramschAfterBock };

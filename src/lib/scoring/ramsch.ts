@@ -4,7 +4,7 @@ import type { RamschInput } from "./types";
 export const TOTAL_CARD_POINTS = 120;
 export const MAX_PUSH_COUNT = 3;
 
-export interface RamschBreakdown {
+interface RamschBreakdown {
   /** The players with the most card points: the losers, or the winner of a Durchmarsch. */
   playerIds: string[];
   cardPoints: number;

@@ -1,11 +1,12 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useEntryCancellation } from "@/hooks/round/useEntryCancellation";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { IconButton } from "@/ui";
 
 export const EntryCloseButton = memo(function EntryCloseButton() {
   const { t } = useTranslation();
-  const cancelEntry = useEntryCancellation();
+  const cancelEntry = useStableCallback(useEntryCancellation());
   return (
     <IconButton
       icon="close"

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { useEntryCommands } from "@/contexts/EntryContext";
 import { useOpenRound } from "@/contexts/RoundContext";
@@ -8,80 +7,67 @@ import { useGameRemoval } from "@/hooks/round/useGameRemoval";
 import { useGameSubmission } from "@/hooks/round/useGameSubmission";
 import { usePlayAgain } from "@/hooks/round/usePlayAgain";
 import { usePendingTask } from "@/hooks/usePendingTask";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { getNextDeal } from "@/lib/round/deals";
 import { Row } from "@/ui";
-import { useSeatCommands } from "../useSeatCommands";
-import { ActionButton } from "./ActionButton";
+import { useDealerSheet } from "../useDealerSheet";
+import { ActionButton, type ActionName } from "./ActionButton";
 
 export function ActionBar() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const round = useOpenRound();
-  const { openEntry } = useEntryCommands();
   const isLocked = useDoubleTapLock();
+  const { openEntry } = useEntryCommands();
   const submitGame = useGameSubmission();
   const playAgain = usePlayAgain();
-  const { chooseDealer } = useSeatCommands();
+  const chooseDealer = useDealerSheet();
   const { removeLastGame } = useGameRemoval();
   const passTask = usePendingTask();
   const undoTask = usePendingTask();
   const deal = getNextDeal(round).unwrapOr(null);
 
+  const handlers: Record<ActionName, () => void> = {
+    passedIn: () =>
+      deal && passTask.runTask(() => submitGame({ mode: "record" }, { kind: "passed" }, deal)),
+    ramsch: () => openEntry({ mode: "record" }),
+    setDealer: chooseDealer,
+    undo: () => removeLastGame && undoTask.runTask(removeLastGame),
+    settlement: () => navigation.navigate("Settlement"),
+    playAgain,
+  };
+  const onPress = useStableCallback((name: ActionName) => {
+    if (!isLocked) handlers[name]();
+  });
+
   return (
-    <Row style={styles.bar}>
+    <Row role="toolbar" aria-disabled={isLocked} style={styles.bar}>
       {round.status === "finished" ? (
         <>
-          <ActionButton
-            label={t("round.menu.settlement")}
-            icon="cash-outline"
-            isAccented
-            isLocked={isLocked}
-            onPress={() => navigation.navigate("Settlement")}
-          />
-          <ActionButton
-            label={t("round.menu.playAgain")}
-            icon="repeat-outline"
-            isLocked={isLocked}
-            onPress={playAgain}
-          />
+          <ActionButton name="settlement" isAccented onPress={onPress} />
+          <ActionButton name="playAgain" onPress={onPress} />
         </>
       ) : (
         <>
           <ActionButton
-            label={t("round.passedIn")}
-            icon="play-skip-forward-outline"
-            isUnavailable={!deal}
-            isLocked={isLocked}
+            name="passedIn"
+            isDisabled={!deal}
             isPending={passTask.isPending}
-            onPress={() =>
-              deal &&
-              passTask.runTask(() => submitGame({ mode: "record" }, { kind: "passed" }, deal))
-            }
+            onPress={onPress}
           />
           <ActionButton
-            label={t("skat.types.ramsch")}
-            icon="layers-outline"
+            name="ramsch"
+            isDisabled={!deal}
             isAccented={deal?.ramschRound}
-            isUnavailable={!deal}
-            isLocked={isLocked}
-            onPress={() => openEntry({ mode: "record" })}
+            onPress={onPress}
           />
-          <ActionButton
-            label={t("round.setDealer")}
-            icon="swap-horizontal-outline"
-            isUnavailable={!deal}
-            isLocked={isLocked}
-            onPress={chooseDealer}
-          />
+          <ActionButton name="setDealer" isDisabled={!deal} onPress={onPress} />
         </>
       )}
       <ActionButton
-        label={t("round.undoLastGame")}
-        icon="arrow-undo-outline"
-        isUnavailable={!removeLastGame}
-        isLocked={isLocked}
+        name="undo"
+        isDisabled={!removeLastGame}
         isPending={undoTask.isPending}
-        onPress={() => removeLastGame && undoTask.runTask(removeLastGame)}
+        onPress={onPress}
       />
     </Row>
   );

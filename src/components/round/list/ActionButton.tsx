@@ -1,38 +1,48 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
-import { Icon, type IconName, Spinner, Text, Touchable, useIsSlow } from "@/ui";
+import { Icon, Spinner, Text, Touchable, useIsSlow } from "@/ui";
 
 export const ACTION_BUTTON_HEIGHT = 58;
 
+const ACTIONS = {
+  passedIn: { labelKey: "round.passedIn", icon: "play-skip-forward-outline" },
+  ramsch: { labelKey: "skat.types.ramsch", icon: "layers-outline" },
+  setDealer: { labelKey: "round.setDealer", icon: "swap-horizontal-outline" },
+  undo: { labelKey: "round.undoLastGame", icon: "arrow-undo-outline" },
+  settlement: { labelKey: "round.menu.settlement", icon: "cash-outline" },
+  playAgain: { labelKey: "round.menu.playAgain", icon: "repeat-outline" },
+} as const;
+
+export type ActionName = keyof typeof ACTIONS;
+
 interface ActionButtonProps {
-  label: string;
-  icon: IconName;
+  name: ActionName;
   isAccented?: boolean;
-  /** Dims the button. */
-  isUnavailable?: boolean;
-  /** Ignores presses without dimming the button. */
-  isLocked: boolean;
+  isDisabled?: boolean;
   isPending?: boolean;
-  onPress: () => void;
+  onPress: (name: ActionName) => void;
 }
 
-export function ActionButton({
-  label,
-  icon,
+export const ActionButton = memo(function ActionButton({
+  name,
   isAccented = false,
-  isUnavailable = false,
-  isLocked,
+  isDisabled = false,
   isPending = false,
   onPress,
 }: ActionButtonProps) {
+  const { t } = useTranslation();
+  const { labelKey, icon } = ACTIONS[name];
+  const label = t(labelKey);
   const color = isAccented ? "onAccent" : "onRound";
   const isSlow = useIsSlow(isPending);
   return (
     <Touchable
       aria-label={label}
       aria-busy={isPending}
-      disabled={isUnavailable || isLocked}
-      onPress={onPress}
-      style={[styles.button(isAccented), isUnavailable && styles.unavailable]}
+      disabled={isDisabled}
+      onPress={() => onPress(name)}
+      style={[styles.button(isAccented), isDisabled && styles.disabled]}
     >
       {isSlow ? <Spinner label={label} color={color} /> : <Icon name={icon} color={color} />}
       <Text
@@ -46,7 +56,7 @@ export function ActionButton({
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   button: (isAccented: boolean) => ({
@@ -60,5 +70,5 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.button,
     backgroundColor: isAccented ? theme.colors.accent : theme.colors.roundSurface,
   }),
-  unavailable: { opacity: 0.45 },
+  disabled: { opacity: 0.45 },
 }));

@@ -3,7 +3,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { formatScore } from "@/i18n/formatScore";
 import type { RoundPlayer } from "@/lib/players/roundPlayers";
-import { IconButton, ProgressBar, Touchable } from "@/ui";
+import { ProgressBar, Touchable } from "@/ui";
+import { ActiveToggle } from "./ActiveToggle";
 import { TileContent } from "./TileContent";
 import { isTileSpacious, type TileLayout } from "./tileLayout";
 import { TILE_COLORS, type TileModel } from "./tileModel";
@@ -52,12 +53,11 @@ export function PlayerTile({ tile, player, layout, onPress, onToggleActive }: Pl
           />
         )}
       </Touchable>
-      <IconButton
-        icon={isInactive ? "play-circle" : "pause-circle-outline"}
-        color={colors.secondary}
-        label={t(isInactive ? "round.setActive" : "round.setInactive", { name })}
-        onPress={() => onToggleActive(player.id)}
-        style={styles.toggle(isSpacious)}
+      <ActiveToggle
+        player={player}
+        state={tile.state}
+        isSpacious={isSpacious}
+        onToggle={onToggleActive}
       />
     </View>
   );
@@ -81,10 +81,5 @@ const styles = StyleSheet.create((theme) => ({
       waiting: theme.colors.roundSurface,
       inactive: "transparent",
     }[state],
-  }),
-  toggle: (isSpacious: boolean) => ({
-    position: "absolute",
-    top: theme.space(isSpacious ? 3 : 0),
-    right: theme.space(isSpacious ? 1.5 : 0),
   }),
 }));

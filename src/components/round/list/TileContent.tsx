@@ -1,19 +1,21 @@
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { PlayerAvatar } from "@/components/shared/PlayerAvatar";
+import type { Size } from "@/hooks/useLayoutSize";
 import { formatScore, formatSignedScore } from "@/i18n/formatScore";
 import type { RoundPlayer } from "@/lib/players/roundPlayers";
 import { Row, Text } from "@/ui";
 import { TileBadges } from "./TileBadges";
 import { TileName } from "./TileName";
 import { TileTotal } from "./TileTotal";
-import { isTileSpacious, type TileLayout } from "./tileLayout";
+import { fitFontSize, isTileSpacious, type TileLayout } from "./tileLayout";
 import { TILE_COLORS, type TileModel } from "./tileModel";
 
 /** The longest name that fits a large tile in the large font. */
 const MAX_LARGE_NAME_LENGTH = 8;
 /** The longest total that leaves room for a badge on a small tile. */
 const MAX_BADGED_TOTAL_LENGTH = 3;
+const LIMIT_BAR_HEIGHT = 10;
 
 interface TileContentProps {
   tile: TileModel;
@@ -28,11 +30,7 @@ export function TileContent({ tile, player, layout }: TileContentProps) {
   const isSpacious = isTileSpacious(layout);
 
   const avatar = (
-    <PlayerAvatar
-      player={player}
-      size={isSpacious ? 44 : 28}
-      ringColor={tile.state === "seated" ? "seatedTileRing" : undefined}
-    />
+    <PlayerAvatar player={player} size={isSpacious ? 44 : 28} ringColor="tileAvatarRing" />
   );
   const lastDelta = tile.lastDelta !== 0 && (
     <Text
@@ -47,7 +45,7 @@ export function TileContent({ tile, player, layout }: TileContentProps) {
   const header = (
     <Row gap={isSpacious ? 3 : 2} style={styles.header}>
       {avatar}
-      <TileName tile={tile} name={name} isLarge={isSpacious} />
+      <TileName state={tile.state} isLeader={tile.isLeader} name={name} isLarge={isSpacious} />
     </Row>
   );
   const badgeRow = (
@@ -58,6 +56,17 @@ export function TileContent({ tile, player, layout }: TileContentProps) {
     </Row>
   );
 
+  /** `box` is the space that the tile's other content leaves. */
+  function renderTotal(box: Size, maxFontSize: number) {
+    const barHeight = tile.limitFraction === null ? 0 : LIMIT_BAR_HEIGHT;
+    const fontSize = fitFontSize(
+      formatScore(tile.total),
+      { ...box, height: box.height - barHeight },
+      maxFontSize,
+    );
+    return <TileTotal total={tile.total} color={colors.text} name={name} fontSize={fontSize} />;
+  }
+
   switch (variant) {
     case "wide":
       return (
@@ -67,15 +76,13 @@ export function TileContent({ tile, player, layout }: TileContentProps) {
             <TileBadges tile={tile} fitsTwo />
             <View style={styles.spacer} />
             {lastDelta}
-            <TileTotal
-              tile={tile}
-              name={name}
-              maxFontSize={64}
-              box={{
+            {renderTotal(
+              {
                 width: width - (tile.isDealer ? 220 : 165),
                 height: height - (isSpacious ? 70 : 46),
-              }}
-            />
+              },
+              64,
+            )}
           </Row>
         </>
       );
@@ -85,18 +92,13 @@ export function TileContent({ tile, player, layout }: TileContentProps) {
           {avatar}
           <View>
             <TileName
-              tile={tile}
+              state={tile.state}
+              isLeader={tile.isLeader}
               name={name}
               isLarge={name.length <= MAX_LARGE_NAME_LENGTH}
               maxLineCount={name.length <= MAX_LARGE_NAME_LENGTH ? 1 : 2}
             />
-            <Row>
-              <TileTotal
-                tile={tile}
-                name={name}
-                box={{ width: width - 30, height: height - 140 }}
-              />
-            </Row>
+            <Row>{renderTotal({ width: width - 30, height: height - 140 }, 56)}</Row>
           </View>
           {badgeRow}
         </>
@@ -105,9 +107,7 @@ export function TileContent({ tile, player, layout }: TileContentProps) {
       return (
         <>
           {header}
-          <Row>
-            <TileTotal tile={tile} name={name} box={{ width: width - 24, height: height - 74 }} />
-          </Row>
+          <Row>{renderTotal({ width: width - 24, height: height - 74 }, 56)}</Row>
           {badgeRow}
         </>
       );
@@ -117,12 +117,7 @@ export function TileContent({ tile, player, layout }: TileContentProps) {
         <>
           {header}
           <Row gap={0}>
-            <TileTotal
-              tile={tile}
-              name={name}
-              maxFontSize={34}
-              box={{ width: width - (hasBadge ? 108 : 24), height: height - 48 }}
-            />
+            {renderTotal({ width: width - (hasBadge ? 108 : 24), height: height - 48 }, 34)}
             <View style={styles.spacer} />
             {hasBadge && <TileBadges tile={tile} />}
           </Row>

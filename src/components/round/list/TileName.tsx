@@ -1,16 +1,24 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { Icon, Row, Text } from "@/ui";
 import { TILE_COLORS, type TileModel } from "./tileModel";
 
 interface TileNameProps {
-  tile: TileModel;
+  state: TileModel["state"];
+  isLeader: boolean;
   name: string;
   isLarge: boolean;
   maxLineCount?: number;
 }
 
-export function TileName({ tile, name, isLarge, maxLineCount = 1 }: TileNameProps) {
-  const colors = TILE_COLORS[tile.state];
+export const TileName = memo(function TileName({
+  state,
+  isLeader,
+  name,
+  isLarge,
+  maxLineCount = 1,
+}: TileNameProps) {
+  const colors = TILE_COLORS[state];
   return (
     <Row gap={1.5} style={styles.shrinking}>
       <Text
@@ -23,10 +31,10 @@ export function TileName({ tile, name, isLarge, maxLineCount = 1 }: TileNameProp
       >
         {name}
       </Text>
-      {tile.isLeader && <Icon name="trophy" size={isLarge ? 18 : 14} color={colors.trophy} />}
+      {isLeader && <Icon name="trophy" size={isLarge ? 18 : 14} color={colors.trophy} />}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 },

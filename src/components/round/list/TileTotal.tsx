@@ -1,34 +1,28 @@
-import type { Size } from "@/hooks/useLayoutSize";
+import { memo } from "react";
 import { formatScore } from "@/i18n/formatScore";
+import type { ColorName } from "@/theme/themes";
 import { Pulse, Text } from "@/ui";
-import { fitFontSize } from "./tileLayout";
-import { TILE_COLORS, type TileModel } from "./tileModel";
 
 interface TileTotalProps {
-  tile: TileModel;
+  total: number;
+  color: ColorName;
   name: string;
-  /** The space that the tile's other content leaves. */
-  box: Size;
-  maxFontSize?: number;
+  fontSize: number;
 }
 
-const LIMIT_BAR_HEIGHT = 10;
-
-export function TileTotal({ tile, name, box, maxFontSize = 56 }: TileTotalProps) {
-  const text = formatScore(tile.total);
-  const height = box.height - (tile.limitFraction === null ? 0 : LIMIT_BAR_HEIGHT);
+export const TileTotal = memo(function TileTotal({ total, color, name, fontSize }: TileTotalProps) {
   return (
-    <Pulse value={tile.total}>
+    <Pulse value={total}>
       <Text
         testID={`total-${name}`}
-        size={fitFontSize(text, { ...box, height }, maxFontSize)}
+        size={fontSize}
         weight="bold"
-        color={TILE_COLORS[tile.state].text}
+        color={color}
         isNumeric
         allowFontScaling={false}
       >
-        {text}
+        {formatScore(total)}
       </Text>
     </Pulse>
   );
-}
+});

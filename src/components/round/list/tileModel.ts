@@ -19,7 +19,7 @@ export interface TileModel {
   limitFraction: number | null;
 }
 
-export type TileColors = Record<
+type TileColors = Record<
   "text" | "secondary" | "overlay" | "positive" | "negative" | "trophy",
   ColorName
 >;

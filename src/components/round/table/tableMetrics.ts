@@ -16,7 +16,7 @@ export interface TableMetrics {
 }
 
 /** The longest text in each kind of column, in characters. */
-export interface ColumnLengths {
+interface ColumnLengths {
   numberLength: number;
   valueLength: number;
   scoreLength: number;
