@@ -16,7 +16,7 @@ export interface EntrySession {
 }
 
 interface EntryState {
-  /** The open session, or else the last one. */
+  /** The open session, or else the last or the preloaded one. */
   session: EntrySession;
   form: EntryForm;
   /** The input that is being written. */
@@ -25,6 +25,8 @@ interface EntryState {
 }
 
 interface EntryCommands {
+  /** Fills the hidden form for the next game of `round`, so that opening it renders little. */
+  preloadEntry: (round: Round) => void;
   openEntry: (target: EntryTarget) => void;
   changeForm: (action: EntryAction) => void;
   /** This and `closeEntry` do nothing if another session has been opened since. */
@@ -40,7 +42,6 @@ function createEntryState(round: Round, target: EntryTarget, isOpen: boolean): E
   return { session: { target, round, initialForm: form }, form, pendingInput: null, isOpen };
 }
 
-/** A closed form for the next game, so that the screen is mounted before the first tap. */
 function createPreloadedState(round: Round): EntryState | null {
   return getNextDeal(round)
     .map(({ seatIds }) =>
@@ -55,9 +56,11 @@ interface EntryProviderProps {
 
 export function EntryProvider({ children }: EntryProviderProps) {
   const { getLatestRound } = useRoundCommands();
-  const [state, setState] = useState(() => createPreloadedState(getLatestRound()));
+  const [state, setState] = useState<EntryState | null>(null);
   const commands = useMemo<EntryCommands>(
     () => ({
+      preloadEntry: (round) =>
+        setState((last) => (last?.isOpen ? last : (createPreloadedState(round) ?? last))),
       openEntry: (target) => setState(createEntryState(getLatestRound(), target, true)),
       changeForm: (action) =>
         setState((last) => last && { ...last, form: reduceEntryForm(last.form, action) }),
@@ -81,7 +84,7 @@ export function useEntryCommands(): EntryCommands {
   return useRequiredContext(EntryCommandsContext, "EntryCommandsContext");
 }
 
-/** Null until Game entry is first opened, if the round has no next deal. */
+/** Null until Game entry is first preloaded or opened. */
 export function useEntryState(): EntryState | null {
   return useContext(EntryStateContext);
 }

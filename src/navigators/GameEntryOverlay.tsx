@@ -1,10 +1,10 @@
-import { type ReactNode, startTransition, useEffect, useState } from "react";
-import { useEntryState } from "@/contexts/EntryContext";
-import { RoundContext } from "@/contexts/RoundContext";
+import { type ReactNode, startTransition, useEffect } from "react";
+import { useEntryCommands, useEntryState } from "@/contexts/EntryContext";
+import { RoundContext, useOpenRound } from "@/contexts/RoundContext";
 import { GameEntryScreen } from "@/screens/round/GameEntryScreen";
 import { Overlay } from "@/ui";
 
-/** The hidden form mounts in the background, after the transition into the round has ended. */
+/** Long enough for the transition into the round, or the change of a total, to end first. */
 const PRELOAD_DELAY_MS = 450;
 
 interface GameEntryOverlayProps {
@@ -13,26 +13,30 @@ interface GameEntryOverlayProps {
 
 /**
  * Shows Game entry over the round's screens. It opens once per game, and a stack route would mount
- * and unmount the whole form each time, which took most of the time from tap to screen.
+ * the whole form each time. Instead, the hidden form is prepared for the next game in the background.
  */
 export function GameEntryOverlay({ children }: GameEntryOverlayProps) {
+  const round = useOpenRound();
   const state = useEntryState();
+  const { preloadEntry } = useEntryCommands();
   const isOpen = state?.isOpen ?? false;
-  const [isPreloaded, setIsPreloaded] = useState(false);
 
   useEffect(() => {
-    const timeout = setTimeout(() => startTransition(() => setIsPreloaded(true)), PRELOAD_DELAY_MS);
+    if (isOpen) return;
+    const timeout = setTimeout(() => startTransition(() => preloadEntry(round)), PRELOAD_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, []);
+  }, [isOpen, round, preloadEntry]);
 
-  const content = state && (isOpen || isPreloaded) && (
+  const content = state && (
     <RoundContext value={state.session.round}>
       <GameEntryScreen session={state.session} form={state.form} />
     </RoundContext>
   );
+
+  // The covered screens show the new game only when they are revealed, so they delay no write.
   return (
     <Overlay isVisible={isOpen} content={content}>
-      {children}
+      <RoundContext value={state?.isOpen ? state.session.round : round}>{children}</RoundContext>
     </Overlay>
   );
 }
