@@ -2,6 +2,7 @@ import "./preview.css";
 import { registerRootComponent } from "expo";
 import { use } from "react";
 import { App } from "@/App";
+import { allowHorizontalWheel } from "./browser/allowHorizontalWheel";
 import { loadFonts } from "./loadFonts";
 import { parseUrlSwitches } from "./parseUrlSwitches";
 import { createPreviewServices } from "./services/createPreviewServices";
@@ -16,4 +17,5 @@ function Preview() {
   return <App services={services} />;
 }
 
+allowHorizontalWheel();
 registerRootComponent(Preview);

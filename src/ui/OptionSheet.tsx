@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Modal, Pressable, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { Divider } from "./Divider";
 import type { IconName } from "./Icon";
@@ -9,6 +8,7 @@ import { IconButton } from "./IconButton";
 import { OptionGrid } from "./OptionGrid";
 import { OptionRow } from "./OptionRow";
 import { Row } from "./Row";
+import { SlideIn } from "./SlideIn";
 import { Text } from "./Text";
 
 export interface SheetOption {
@@ -39,13 +39,13 @@ interface OptionSheetProps {
 
 export function OptionSheet({ content, isVisible, onClose, onDismiss }: OptionSheetProps) {
   const { t } = useTranslation();
-  const isMotionReduced = useReducedMotion();
+  // A closing animation would delay the selection, and let taps overtake it.
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced ? "none" : "fade"}
+      animationType="none"
       visible={isVisible}
       onRequestClose={() => onClose()}
       onDismiss={onDismiss}
@@ -57,36 +57,38 @@ export function OptionSheet({ content, isVisible, onClose, onDismiss }: OptionSh
           onPress={() => onClose()}
           style={styles.backdrop}
         />
-        <View testID="option-sheet" style={styles.sheet}>
-          <Row style={styles.header}>
-            <View style={styles.titles}>
-              <Text role="heading" size="headline" weight="semibold">
-                {content.title}
-              </Text>
-              {content.message && (
-                <Text size="footnote" color="textSecondary">
-                  {content.message}
+        <SlideIn>
+          <View testID="option-sheet" style={styles.sheet}>
+            <Row style={styles.header}>
+              <View style={styles.titles}>
+                <Text role="heading" size="headline" weight="semibold">
+                  {content.title}
                 </Text>
-              )}
-            </View>
-            <IconButton
-              icon="close"
-              color="textSecondary"
-              label={t("common.cancel")}
-              onPress={() => onClose()}
-            />
-          </Row>
-          {content.isGrid ? (
-            <OptionGrid options={content.options} onPress={onClose} />
-          ) : (
-            <FlatList
-              data={content.options}
-              initialNumToRender={14}
-              ItemSeparatorComponent={Divider}
-              renderItem={({ item }) => <OptionRow option={item} onPress={() => onClose(item)} />}
-            />
-          )}
-        </View>
+                {content.message && (
+                  <Text size="footnote" color="textSecondary">
+                    {content.message}
+                  </Text>
+                )}
+              </View>
+              <IconButton
+                icon="close"
+                color="textSecondary"
+                label={t("common.cancel")}
+                onPress={() => onClose()}
+              />
+            </Row>
+            {content.isGrid ? (
+              <OptionGrid options={content.options} onPress={onClose} />
+            ) : (
+              <FlatList
+                data={content.options}
+                initialNumToRender={14}
+                ItemSeparatorComponent={Divider}
+                renderItem={({ item }) => <OptionRow option={item} onPress={() => onClose(item)} />}
+              />
+            )}
+          </View>
+        </SlideIn>
       </View>
     </Modal>
   );

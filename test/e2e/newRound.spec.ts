@@ -27,6 +27,21 @@ test("the first game of an empty install survives a reload", async ({ page }) =>
   await expectTotals(page, { Anna: "146", Ben: "0", Clara: "0" });
 });
 
+test("Return keeps the name field focused for the next name", async ({ page }) => {
+  await expect(page.getByLabel("New player’s name")).toBeFocused();
+});
+
+test("a declarer chosen in the sheet applies before the next tap", async ({ page }) => {
+  await startRoundWithAutoSave(page);
+  await page.getByTestId("tile-Anna").click();
+  await page.getByRole("button", { name: /Change the declarer/ }).click();
+
+  await page.getByRole("radio", { name: "Ben" }).click();
+  await page.getByRole("button", { name: /^Won/ }).click();
+
+  await expectTotals(page, { Anna: "0", Ben: "98", Clara: "0" });
+});
+
 test("dragging a seat changes the seat order", async ({ page }) => {
   const seats = page.getByTestId("seat");
   const handle = page.getByTestId("drag-Anna");

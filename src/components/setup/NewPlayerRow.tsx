@@ -32,6 +32,7 @@ export function NewPlayerRow() {
         autoCapitalize="words"
         enterKeyHint="next"
         submitBehavior="submit"
+        blurOnSubmit={false}
         label={t("setup.nameLabel")}
         placeholder={t("setup.namePlaceholder")}
         value={field.value}

@@ -40,6 +40,7 @@ export function ScoreTable({ area }: ScoreTableProps) {
 
   // Every cell reads the layout, so it must not change with each game.
   const { numberLength, valueLength, scoreLength } = measureColumns(sheet);
+  const rowsHeight = area.height - TABLE_HEADER_HEIGHT;
   const layout = useMemo(() => {
     const metrics = computeTableMetrics(
       { numberLength, valueLength, scoreLength },
@@ -49,17 +50,27 @@ export function ScoreTable({ area }: ScoreTableProps) {
         fontScale,
       },
     );
+    // The rows share the spare height, so that the first one is not cut off under the header.
+    const rowCount = Math.max(2, Math.floor(rowsHeight / metrics.rowHeight));
+    const rowHeight = Math.max(metrics.rowHeight, Math.floor(rowsHeight / rowCount));
     return {
-      metrics,
+      metrics: { ...metrics, rowHeight },
+      bodyHeight: (rowCount - 1) * rowHeight,
       roundPlayers,
       pinnedStyle: metrics.totalWidth > area.width ? pinnedStyle : null,
     };
-  }, [numberLength, valueLength, scoreLength, area.width, fontScale, roundPlayers, pinnedStyle]);
+  }, [
+    numberLength,
+    valueLength,
+    scoreLength,
+    area.width,
+    rowsHeight,
+    fontScale,
+    roundPlayers,
+    pinnedStyle,
+  ]);
 
-  // The body shows whole rows only, so that the first row is not cut off under the header.
-  const { rowHeight, totalWidth } = layout.metrics;
-  const fixedHeight = TABLE_HEADER_HEIGHT + rowHeight;
-  const bodyHeight = Math.max(1, Math.floor((area.height - fixedHeight) / rowHeight)) * rowHeight;
+  const { metrics, bodyHeight } = layout;
 
   return (
     <TableContext value={layout}>
@@ -70,7 +81,12 @@ export function ScoreTable({ area }: ScoreTableProps) {
           scrollEventThrottle={16}
           onScroll={onScroll}
         >
-          <View style={styles.sheet(totalWidth, fixedHeight + bodyHeight)}>
+          <View
+            style={styles.sheet(
+              metrics.totalWidth,
+              TABLE_HEADER_HEIGHT + bodyHeight + metrics.rowHeight,
+            )}
+          >
             <TableHeader onPressPlayer={selectDeclarer} />
             <TableBody sheet={sheet} height={bodyHeight} />
             <TableSummaryRow row={buildTotalRow(t, sheet)} isTotal />

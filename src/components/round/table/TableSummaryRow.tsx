@@ -1,5 +1,7 @@
 import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import type { SummaryRow } from "@/i18n/sheetSummary";
+import { PinnedCell } from "./PinnedCell";
 import { rowStyles } from "./rowStyles";
 import { TableCell } from "./TableCell";
 import { useTableLayout } from "./TableContext";
@@ -23,7 +25,12 @@ export function TableSummaryRow({ row, isTotal = false }: TableSummaryRowProps) 
       aria-label={`${row.label}: ${namedCells.join(", ")}`}
       style={rowStyles.row(metrics.rowHeight, false)}
     >
-      <TableCell text={row.label} width={labelWidth} isLabel {...cellProps} />
+      <PinnedCell>
+        <TableCell text={isTotal ? "Σ" : ""} width={metrics.numberWidth} {...cellProps} />
+      </PinnedCell>
+      <View style={styles.label(metrics.numberWidth)}>
+        <TableCell text={row.label} width={labelWidth} isLabel {...cellProps} />
+      </View>
       {players.map(({ id }, seatIndex) => (
         <TableCell
           key={id}
@@ -35,3 +42,8 @@ export function TableSummaryRow({ row, isTotal = false }: TableSummaryRowProps) 
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The label covers the pinned cell until it scrolls out of view.
+  label: (numberWidth: number) => ({ marginLeft: -numberWidth, zIndex: 2 }),
+});
