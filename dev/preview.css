@@ -44,7 +44,7 @@ div:has(> input[role="switch"]) > div:nth-child(2) {
   touch-action: none;
 }
 
-/* A browser would let the Tab key reach the hidden overlay, which lies beside the screen. */
+/* A browser would let the Tab key reach the hidden overlay, which lies above the screen. */
 [data-testid="overlay"][aria-hidden="true"] {
   visibility: hidden;
 }

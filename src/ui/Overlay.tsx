@@ -11,7 +11,7 @@ const ignoreClearance = () => {};
 
 interface OverlayProps {
   isVisible: boolean;
-  /** The full-screen layer. While it is hidden, it stays mounted and laid out beside the screen. */
+  /** The full-screen layer. While it is hidden, it stays mounted and laid out above the screen. */
   content: ReactNode;
   /** What the layer covers. */
   children: ReactNode;
@@ -19,11 +19,11 @@ interface OverlayProps {
 
 /** A modal layer that opens and closes without mounting or laying out anything. */
 export function Overlay({ isVisible, content, children }: OverlayProps) {
-  const { width } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const visibility = useSharedValue(0);
   const offset = useSharedValue(0);
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: visibility.get() ? 0 : -width }, { translateY: offset.get() }],
+    transform: [{ translateY: visibility.get() ? offset.get() : -2 * height }],
   }));
 
   useLayoutEffect(() => {
@@ -40,7 +40,8 @@ export function Overlay({ isVisible, content, children }: OverlayProps) {
 
   return (
     <>
-      <View aria-hidden={isVisible} style={styles.covered}>
+      {/* Without `collapsable`, a change of `aria-hidden` would re-parent the native views inside. */}
+      <View collapsable={false} aria-hidden={isVisible} style={styles.covered}>
         {children}
       </View>
       <Animated.View testID="overlay" aria-hidden={!isVisible} style={[LAYER_STYLE, positionStyle]}>

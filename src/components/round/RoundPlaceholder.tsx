@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
+import { StatusBar, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { HeaderBackButton } from "@/components/shared/HeaderBackButton";
 import { StoreErrorState } from "@/components/storage/StoreErrorState";
@@ -17,6 +17,7 @@ export function RoundPlaceholder({ error, onRetry }: RoundPlaceholderProps) {
   const navigation = useNavigation();
   return (
     <Screen background={error ? "background" : "roundBackground"}>
+      {!error && <StatusBar barStyle="light-content" />}
       <View style={styles.header}>
         <HeaderBackButton kind="back" color={error ? "text" : "onRound"} />
       </View>

@@ -33,7 +33,7 @@ export function RamschPointsRow({
   return (
     <Row gap={2.5} style={styles.row}>
       <PlayerAvatar player={player} />
-      <Text weight="semibold" numberOfLines={1} style={styles.name}>
+      <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.name}>
         {name}
       </Text>
       {resolved.points[id] === 0 && (

@@ -78,7 +78,7 @@ export function TileContent({ tile, player, layout }: TileContentProps) {
             {lastDelta}
             {renderTotal(
               {
-                width: width - (tile.isDealer ? 220 : 165),
+                width: width - (tile.isDealer ? 230 : 165),
                 height: height - (isSpacious ? 70 : 46),
               },
               64,
