@@ -33,8 +33,8 @@ textarea {
   }
 }
 
-/* react-native-web ignores `thumbColor` while a switch is on. */
-div:has(> input[role="switch"]) > div:nth-child(2) {
+/* react-native-web ignores `thumbColor` while a switch is on, and uses this teal. */
+[style^="background-color: rgb(0, 150, 136)"] {
   /* biome-ignore lint/complexity/noImportantStyles: the thumb's colour is an inline style. */
   background-color: #fff !important;
 }
