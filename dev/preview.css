@@ -48,3 +48,8 @@ textarea {
 [data-testid="overlay"][aria-hidden="true"] {
   visibility: hidden;
 }
+
+/* The hidden toast lies below the screen, and must not make the page scrollable. */
+#root {
+  overflow: clip;
+}
