@@ -11,7 +11,7 @@ export function createFakeStorage(initialEntries = {}) {
   let stop = null;
   let hold = null;
 
-  async function write(key, applyWrite) {
+  async function performWrite(key, applyWrite) {
     const writeNumber = writtenKeys.push(key);
     if (stop && writeNumber >= stop.writeNumber) {
       stop.resolve();
@@ -37,8 +37,8 @@ export function createFakeStorage(initialEntries = {}) {
       if (shouldFailRead(undefined)) throw new Error("Injected failure of getAllKeys");
       return [...entries.keys()];
     },
-    setItem: (key, value) => write(key, () => entries.set(key, value)),
-    removeItem: (key) => write(key, () => entries.delete(key)),
+    setItem: (key, value) => performWrite(key, () => entries.set(key, value)),
+    removeItem: (key) => performWrite(key, () => entries.delete(key)),
 
     /** Rejects every write from the `ordinal`-th next one on. By default, that is all of them. */
     failWrites(ordinal = 1) {

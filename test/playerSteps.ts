@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { press, waitUntilSettled } from "./renderApp";
+import { pressControl, waitUntilSettled } from "./renderApp";
 
 export function getPlayerRow(name) {
   return screen.getByRole("button", { name: new RegExp(`^${name}, `) });
@@ -7,15 +7,15 @@ export function getPlayerRow(name) {
 
 /** Long-presses a row of the Players tab and selects `optionLabel`. */
 export async function selectPlayerOption(name, optionLabel) {
-  await press("Players");
+  await pressControl("Players");
   fireEvent(getPlayerRow(name), "longPress");
   await waitUntilSettled();
-  await press(optionLabel);
+  await pressControl(optionLabel);
 }
 
 export async function openNewPlayerEditor() {
-  await press("Players");
-  await press("Add player");
+  await pressControl("Players");
+  await pressControl("Add player");
 }
 
 export async function readPlayers(app) {

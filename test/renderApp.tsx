@@ -80,7 +80,7 @@ function isInHiddenHeader(element) {
 }
 
 /** Presses the control with the accessible `name`. The last match is the one on top. */
-export function press(name, role = /^(button|radio|checkbox|tab)$/) {
+export function pressControl(name, role = /^(button|radio|checkbox|tab)$/) {
   const controls = screen.getAllByRole(role, { name });
   return pressElement(controls.filter((control) => !isInHiddenHeader(control)).at(-1));
 }

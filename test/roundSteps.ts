@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 import { createStore } from "@/services/store/createStore";
-import { openFirstRound, press, pressElement, typeText, waitUntilSettled } from "./renderApp";
+import {
+  openFirstRound,
+  pressControl,
+  pressElement,
+  typeText,
+  waitUntilSettled,
+} from "./renderApp";
 
 export const FOUR_NAMES = ["A", "B", "C", "D"];
 export const FIVE_NAMES = [...FOUR_NAMES, "E"];
@@ -45,7 +51,7 @@ export function pressTile(name) {
 
 /** Presses the controls with the accessible `names`, in order. */
 export async function pressInOrder(...names) {
-  for (const name of names) await press(name);
+  for (const name of names) await pressControl(name);
 }
 
 /** Opens Game entry for `declarerName`, and presses `names`. The last one saves the game. */
@@ -68,7 +74,7 @@ export async function setSwitch(label, isOn) {
 
 /** Opens the Games tab, and returns the labels of its rows, oldest first. */
 export async function readGameRows() {
-  await press("Games");
+  await pressControl("Games");
   return screen
     .queryAllByTestId("game-row")
     .map(({ props }) => props.accessibilityLabel)
@@ -76,16 +82,16 @@ export async function readGameRows() {
 }
 
 export async function readTotals() {
-  await press("List");
+  await pressControl("List");
   return getShownTotals();
 }
 
 /** Long-presses a row of the Games tab, and selects `optionLabel`. */
 export async function selectGameOption(gameNumber, optionLabel) {
-  await press("Games");
+  await pressControl("Games");
   fireEvent(getButton(new RegExp(`^#${gameNumber} `)), "longPress");
   await waitUntilSettled();
-  await press(optionLabel);
+  await pressControl(optionLabel);
 }
 
 /** Force-quits the app, and opens the newest round again. */

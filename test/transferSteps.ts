@@ -1,6 +1,6 @@
 import { buildExportFile, serializeExportFile } from "@/lib/import-export/buildExportFile";
 import { buildPlayer } from "./builders";
-import { press } from "./renderApp";
+import { pressControl } from "./renderApp";
 
 export function buildExportText(
   rounds,
@@ -18,8 +18,8 @@ export function stubPickedFile(app, text, overrides = {}) {
 /** Picks a file from Settings, which opens the Import screen. */
 export async function openImport(app, text, overrides = {}) {
   stubPickedFile(app, text, overrides);
-  await press("Settings");
-  await press("Import a file");
+  await pressControl("Settings");
+  await pressControl("Import a file");
 }
 
 /** Returns the name and the text of the file that was shared last. */

@@ -1,5 +1,5 @@
 import { buildNormalInput, buildRamschInput, buildRound, recordGames } from "@test/builders";
-import { press, pressElement, renderRound } from "@test/renderApp";
+import { pressControl, pressElement, renderRound } from "@test/renderApp";
 import {
   FOUR_NAMES,
   getButton,
@@ -34,7 +34,7 @@ function renderTwoGames() {
 describe("Undo last game", () => {
   test("removes the last game, names it and gives the deal back", async () => {
     await renderTwoGames();
-    await press("Undo last game");
+    await pressControl("Undo last game");
     expect(screen.getByText("Removed #2: B lost Hearts −40")).toBeOnTheScreen();
     expect(getShownTotals()).toEqual({ A: 24, B: 0, C: 0, D: 0 });
     expect(getShownDeal()[0]).toBe("A");
@@ -55,7 +55,7 @@ describe("Undo last game", () => {
 
   test("an action during a delayed write ends the offer to restore", async () => {
     const app = await renderTwoGames();
-    await press("Set D inactive");
+    await pressControl("Set D inactive");
     app.storage.holdWrites();
     await pressInOrder("Undo last game", "Set D active");
     await releaseWrites(app);
@@ -71,7 +71,7 @@ describe("Undo last game", () => {
 describe("editing a game", () => {
   test("turns a passed deal into one won Null after a restart", async () => {
     const app = await renderRound(buildRound());
-    await press("Passed in");
+    await pressControl("Passed in");
     await restartRound(app);
     await selectGameOption(1, "Edit game");
     await pressInOrder("B", "Null", /^Won/);
@@ -84,7 +84,7 @@ describe("editing a game", () => {
     await selectGameOption(1, "Edit game");
     await pressInOrder("Clubs", "with 1", "Hand", "Schneider", "Contra", /^Won/);
     expect(await readGameRows()).toEqual(["#1 A: Clubs +24 (dealer C)"]);
-    await press("List");
+    await pressControl("List");
     await pressTile("B");
     expect(screen.getByTestId("game-value")).toHaveTextContent("48");
     expect(screen.queryAllByRole("checkbox", { checked: true })).toEqual([]);
@@ -107,9 +107,9 @@ describe("editing a game", () => {
   test("changes the kind to a Ramsch of that game's players", async () => {
     await renderTwoGames();
     await selectGameOption(1, "Edit game");
-    await press("Ramsch");
+    await pressControl("Ramsch");
     await typeCardPoints({ A: 20, B: 30 });
-    await press("Save");
+    await pressControl("Save");
     expect(await readTotals()).toEqual({ A: 0, B: -40, C: -70, D: 0 });
   });
 
@@ -117,7 +117,7 @@ describe("editing a game", () => {
     await renderRound(recordGames(buildRound(), buildRamschInput({ A: 20, B: 30, C: 70 })));
     await selectGameOption(1, "Edit game");
     await typeCardPoints({ A: 10 });
-    await press("Save");
+    await pressControl("Save");
     expect(await readTotals()).toEqual({ A: 0, B: 0, C: -80 });
   });
 
@@ -135,9 +135,9 @@ describe("editing a game", () => {
     await renderRound(
       recordGames(buildRound({ names: FOUR_NAMES }), buildNormalInput("A", "clubs")),
     );
-    await press("Set B inactive");
+    await pressControl("Set B inactive");
     await selectGameOption(1, "Edit game");
-    await press(/^Lost/);
+    await pressControl(/^Lost/);
     expect(await readTotals()).toEqual({ A: -98, B: 30, C: 30, D: 30 });
   });
 
@@ -150,7 +150,7 @@ describe("editing a game", () => {
 
   test("never writes the form of one game to another if two table rows are tapped at once", async () => {
     await renderTwoGames();
-    await press("Table");
+    await pressControl("Table");
     const secondRow = getButton(SECOND_ROW);
     fireEvent.press(getButton(FIRST_ROW));
     await pressElement(secondRow);
@@ -177,7 +177,7 @@ describe("deleting a game", () => {
   test("can be restored", async () => {
     await renderTwoGames();
     await selectGameOption(1, "Delete game");
-    await press("Restore");
+    await pressControl("Restore");
     expect(await readGameRows()).toEqual([FIRST_ROW, SECOND_ROW]);
   });
 });

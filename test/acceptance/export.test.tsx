@@ -1,5 +1,5 @@
 import { buildRound } from "@test/builders";
-import { press, renderApp, renderRound } from "@test/renderApp";
+import { pressControl, renderApp, renderRound } from "@test/renderApp";
 import { getSharedFile } from "@test/transferSteps";
 import { screen } from "@testing-library/react-native";
 import { parseExportFile } from "@/lib/import-export/parseExportFile";
@@ -14,25 +14,25 @@ function parseSharedRounds(app) {
 }
 
 async function exportAllRounds() {
-  await press("Settings");
-  await press(/^Export all rounds/);
+  await pressControl("Settings");
+  await pressControl(/^Export all rounds/);
 }
 
 describe("exporting one round", () => {
   test("works from Settings for a round with no games", async () => {
     const app = await renderApp({ rounds });
-    await press("Settings");
-    await press("Export one round");
-    await press(/^Sunday, .*0 games$/);
+    await pressControl("Settings");
+    await pressControl("Export one round");
+    await pressControl(/^Sunday, .*0 games$/);
     expect(getSharedFile(app).fileName).toMatch(/^Wenzel-Sunday-2027-01-0\d\.json$/);
     expect(parseSharedRounds(app)).toEqual([rounds[1]]);
   });
 
   test("includes the unsaved games of the open round", async () => {
     const app = await renderRound(buildRound({ autoSave: false }));
-    await press("Passed in");
-    await press("More");
-    await press("Export round");
+    await pressControl("Passed in");
+    await pressControl("More");
+    await pressControl("Export round");
     expect(parseSharedRounds(app)[0].games).toHaveLength(1);
   });
 });

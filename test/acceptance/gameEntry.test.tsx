@@ -1,5 +1,5 @@
 import { buildRound } from "@test/builders";
-import { press, renderRound } from "@test/renderApp";
+import { pressControl, renderRound } from "@test/renderApp";
 import {
   enterGame,
   FOUR_NAMES,
@@ -24,7 +24,7 @@ function listCheckedExtras() {
 
 async function openRamsch(roundOptions = {}) {
   const app = await renderRound(buildRound(roundOptions));
-  await press("Ramsch");
+  await pressControl("Ramsch");
   return app;
 }
 
@@ -44,7 +44,7 @@ describe("a declared game", () => {
     await renderRound(buildRound());
     await pressTile("A");
     for (const [type, value] of Object.entries(expectedValues)) {
-      await press(type);
+      await pressControl(type);
       expect(screen.getByTestId("game-value")).toHaveTextContent(`${value}`);
     }
   });
@@ -67,7 +67,7 @@ describe("a declared game", () => {
     await renderRound(buildRound());
     await enterGame("A", "Clubs", "without 5+", "without 11");
     expect(screen.getByTestId("game-value")).toHaveTextContent("144");
-    await press("Grand");
+    await pressControl("Grand");
     expect(screen.getByRole("radio", { name: "without 4" })).toBeChecked();
     expect(screen.getByTestId("game-value")).toHaveTextContent("120");
   });
@@ -82,7 +82,7 @@ describe("a declared game", () => {
     await renderRound(buildRound({ method: "classic" }));
     await enterGame("A", "Hearts", "Overbid", "24");
     expect(getButton(/^Won/)).toBeDisabled();
-    await press(/^Lost/);
+    await pressControl(/^Lost/);
     expect(await readGameRows()).toEqual(["#1 A: Hearts overbid −60 (dealer C)"]);
   });
 
@@ -96,7 +96,7 @@ describe("a declared game", () => {
     await renderRound(buildRound({ names: FOUR_NAMES, method }));
     await pressTile("A");
     expect(getButton(won)).toBeEnabled();
-    await press(lost);
+    await pressControl(lost);
     expect(getShownTotals()).toEqual(expectedTotals);
   });
 
@@ -132,7 +132,7 @@ describe("a Ramsch", () => {
     await openRamsch({ method });
     await typeCardPoints({ B: 30, C: 20 });
     expect(screen.getByLabelText("Card points of A")).toHaveProp("placeholder", "70");
-    await press("Save");
+    await pressControl("Save");
     expect(getShownTotals()).toEqual({ A: expectedTotal, B: 0, C: 0 });
   });
 
@@ -147,7 +147,7 @@ describe("a Ramsch", () => {
     await openRamsch();
     await typeCardPoints({ A: 0, B: 60 });
     expect(listCheckedExtras()).toEqual(["A took no trick"]);
-    await press("Save");
+    await pressControl("Save");
     expect(getShownTotals()).toEqual({ A: 0, B: -120, C: -120 });
     expect(getBanner().getByText("B and C lost Ramsch −120")).toBeOnTheScreen();
   });
@@ -194,7 +194,7 @@ describe("a Ramsch", () => {
   test("asks before typed card points are discarded", async () => {
     const app = await openRamsch();
     await typeCardPoints({ A: 70 });
-    await press("Close");
+    await pressControl("Close");
     await app.answerDialog("Keep editing");
     expect(screen.getByLabelText("Card points of A")).toHaveDisplayValue("70");
   });
@@ -204,7 +204,7 @@ test("a round without house rules shows none of their controls", async () => {
   await renderRound(buildRound());
   await pressTile("A");
   expect(screen.queryByText(/60:60|Bock/)).toBeNull();
-  await press("Ramsch");
+  await pressControl("Ramsch");
   expect(screen.getByLabelText("Card points of A")).toBeOnTheScreen();
   expect(screen.queryByText(/Pushes|Bock/)).toBeNull();
 });

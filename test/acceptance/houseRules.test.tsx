@@ -1,5 +1,5 @@
 import { buildNormalInput, buildRound, PASSED, recordGames } from "@test/builders";
-import { press, renderApp, renderRound, typeText } from "@test/renderApp";
+import { pressControl, renderApp, renderRound, typeText } from "@test/renderApp";
 import {
   enterGame,
   FIVE_NAMES,
@@ -40,7 +40,7 @@ describe("a Bock round", () => {
     expect(getBanner().getByText("Bock: 3 left")).toBeOnTheScreen();
     await enterGame("A", "Clubs");
     expect(screen.getByText("with 1, game 2 × 12, Bock × 2")).toBeOnTheScreen();
-    await press(/^Won/);
+    await pressControl(/^Won/);
     expect(getShownTotals().A).toBe(48 + 50);
     expect(getBanner().getByText("Bock: 2 left")).toBeOnTheScreen();
   });
@@ -59,7 +59,7 @@ describe("a Bock round", () => {
     await renderRound(
       recordGames(buildQueuedRound("bock", { names: ["A", "B", "C", "D"] }), WON_CLUBS),
     );
-    await press("Set D inactive");
+    await pressControl("Set D inactive");
     for (const name of ["A", "B", "C"]) await enterGame(name, "Clubs", /^Won/);
     expect(getBanner().queryByText(/Bock/)).toBeNull();
     expect(getShownTotals()).toEqual({ A: 96, B: 48, C: 48, D: 0 });
@@ -67,7 +67,7 @@ describe("a Bock round", () => {
 
   test("resumes when its last game is undone", async () => {
     await renderRound(recordGames(buildQueuedRound("bock"), WON_CLUBS, WON_CLUBS, WON_CLUBS));
-    await press("Undo last game");
+    await pressControl("Undo last game");
     expect(getBanner().getByText("Bock: 1 left")).toBeOnTheScreen();
   });
 
@@ -91,10 +91,10 @@ describe("a Bock round", () => {
     await pressInOrder("More", "House rules");
     await setSwitch("60:60", true);
     await setSwitch("Ramsch round after Bock", true);
-    await press("Back");
+    await pressControl("Back");
     await enterGame("A", "60:60");
     expect(getButton(/^Won/)).toBeDisabled();
-    await press(/^Lost/);
+    await pressControl(/^Lost/);
     expect(getShownTotals().A).toBe(-96);
     expect(getBanner().getByText("Bock: 3 left")).toBeOnTheScreen();
     expect(getBanner().getByText("then 3 Ramsch")).toBeOnTheScreen();
@@ -106,7 +106,7 @@ describe("a Ramsch round", () => {
     await renderRound(buildQueuedRound("ramsch"));
     await pressTile("A");
     await typeCardPoints({ A: 20, B: 70 });
-    await press("Save");
+    await pressControl("Save");
     expect(getShownTotals()).toEqual({ A: 0, B: -70, C: 0 });
     expect(getBanner().getByText("Ramsch: 2 left")).toBeOnTheScreen();
   });
@@ -115,7 +115,7 @@ describe("a Ramsch round", () => {
     await renderRound(buildQueuedRound("ramsch"));
     await pressTile("B");
     await setSwitch("Grand Hand instead", true);
-    await press(/^Won/);
+    await pressControl(/^Won/);
     expect(getShownTotals()).toEqual({ A: 0, B: 72, C: 0 });
     expect(getShownDeal()[0]).toBe("C");
     expect(getBanner().getByText("Ramsch: 3 left")).toBeOnTheScreen();
@@ -141,7 +141,7 @@ describe("a list length", () => {
     ["Keep playing", "open"],
   ])("offers %s after the last game", async (answer, expectedStatus) => {
     const app = await renderRound(buildRound({ listLength: 2 }));
-    await press("Passed in");
+    await pressControl("Passed in");
     expect(app.getDialog()).toBeUndefined();
     await enterGame("A", /^Won/);
     await app.answerDialog(answer);
@@ -167,7 +167,7 @@ describe("Title and rate", () => {
   test("rejects an invalid rate", async () => {
     const app = await openDetails();
     await typeText("Rate per point", "0.33");
-    await press("Save");
+    await pressControl("Save");
     expect(screen.getByText(/^Enter 0 to 999 cents/)).toBeOnTheScreen();
     expect(await readStoredRound(app)).toMatchObject({ rateCents: 1, rateDivisor: 1 });
   });
@@ -175,7 +175,7 @@ describe("Title and rate", () => {
   test("asks before a typed title is discarded", async () => {
     const app = await openDetails();
     await typeText("Title", "Friday Skat");
-    await press("Close");
+    await pressControl("Close");
     expect(app.getDialog().title).toBe("Discard your changes?");
   });
 });

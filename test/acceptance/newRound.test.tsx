@@ -1,5 +1,5 @@
 import { buildPlayer, buildRound, PASSED, recordGames } from "@test/builders";
-import { press, renderApp, renderRound, typeText, waitUntilSettled } from "@test/renderApp";
+import { pressControl, renderApp, renderRound, typeText, waitUntilSettled } from "@test/renderApp";
 import {
   FOUR_NAMES,
   getButton,
@@ -27,7 +27,7 @@ async function submitName(name) {
 }
 
 async function startRound(app, autoSaveAnswer = "Yes") {
-  await press("Start");
+  await pressControl("Start");
   await app.answerDialog(autoSaveAnswer);
 }
 
@@ -81,7 +81,7 @@ describe("the name field", () => {
 describe("Start", () => {
   test("needs 3 players", async () => {
     const app = await openNewRound(["A", "B"]);
-    await press("Start");
+    await pressControl("Start");
     expect(screen.getByText("Add at least 3 players.")).toBeOnTheScreen();
     expect(app.getDialog()).toBeUndefined();
   });
@@ -89,7 +89,7 @@ describe("Start", () => {
   test("needs a valid rate", async () => {
     const app = await openNewRound();
     await typeText("Rate per point", "-1");
-    await press("Start");
+    await pressControl("Start");
     expect(screen.getByText(/^Enter 0 to 999 cents/)).toBeOnTheScreen();
     expect(app.getDialog()).toBeUndefined();
   });
@@ -124,7 +124,7 @@ describe("Start", () => {
     await typeText("Rate per point", "0,5");
     await pressInOrder("Classic", /^House rules/, "36");
     await setSwitch("Schieberamsch", true);
-    await press("Back");
+    await pressControl("Back");
     await startRound(app);
     expect(await readStoredRound(app)).toMatchObject({
       title: "Friday Skat",
@@ -153,7 +153,7 @@ describe("Start", () => {
     app.storage.failAtWrite(1);
     await startRound(app);
     expect(screen.getByText("Not saved: storage error")).toBeOnTheScreen();
-    await press("Try again");
+    await pressControl("Try again");
     expect((await readStoredRound(app)).seatOrder).toEqual(["A", "B", "C"]);
   });
 });
@@ -184,6 +184,6 @@ test("Play again starts a second round with the same table and the next dealer",
   await startRound(app);
   expect(getShownDeal()).toEqual(["B", "A", "D", "C"]);
   expect(await readStoredRound(app)).toMatchObject({ ...options, games: [] });
-  await press("Back");
+  await pressControl("Back");
   expect(screen.getAllByTestId("round-card")).toHaveLength(2);
 });

@@ -5,7 +5,7 @@ import {
   readPlayers,
   selectPlayerOption,
 } from "@test/playerSteps";
-import { press, renderApp, typeText, waitUntilSettled } from "@test/renderApp";
+import { pressControl, renderApp, typeText, waitUntilSettled } from "@test/renderApp";
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { err, ok } from "neverthrow";
 
@@ -41,8 +41,8 @@ test.each([
   const app = await renderApp();
   await openNewPlayerEditor();
   await typeText("Name", "Anna");
-  await press(label);
-  await press("Save");
+  await pressControl(label);
+  await pressControl("Save");
   expect(app.services.photos.pickPhoto).toHaveBeenCalledWith(expectedSource);
   expect(within(getPlayerRow("Anna")).getByTestId("avatar-photo", INCLUDE_HIDDEN)).toHaveProp(
     "source",
@@ -54,23 +54,23 @@ test("a denied camera is explained and leaves the gallery", async () => {
   const app = await renderApp();
   app.services.photos.pickPhoto.mockResolvedValueOnce(err({ code: "cameraDenied" }));
   await openNewPlayerEditor();
-  await press("Camera");
+  await pressControl("Camera");
   expect(screen.getByText(/^Camera access is off/)).toBeOnTheScreen();
-  await press("Gallery");
+  await pressControl("Gallery");
   expect(screen.getByRole("button", { name: "Remove photo" })).toBeOnTheScreen();
 });
 
 test("a cancelled picker keeps the photo", async () => {
   const app = await openEditorWithPhoto();
   app.services.photos.pickPhoto.mockResolvedValueOnce(ok(null));
-  await press("Gallery");
-  await press("Save");
+  await pressControl("Gallery");
+  await pressControl("Save");
   expect(await readPhotoUri(app)).toBe(SAVED_PHOTO_URI);
 });
 
 test("a missing photo file shows the initials", async () => {
   await renderPlayerWithPhoto();
-  await press("Players");
+  await pressControl("Players");
   const row = within(getPlayerRow("Anna"));
   fireEvent(row.getByTestId("avatar-photo", INCLUDE_HIDDEN), "error");
   expect(row.getByText("A", INCLUDE_HIDDEN)).toBeOnTheScreen();
@@ -79,9 +79,9 @@ test("a missing photo file shows the initials", async () => {
 describe("no orphan file remains", () => {
   test("after a photo is replaced twice", async () => {
     const app = await openEditorWithPhoto();
-    await press("Gallery");
-    await press("Camera");
-    await press("Save");
+    await pressControl("Gallery");
+    await pressControl("Camera");
+    await pressControl("Save");
     const photoUri = await readPhotoUri(app);
     expect(photoUri).not.toBe(SAVED_PHOTO_URI);
     expect(listPhotoFiles(app)).toEqual([photoUri]);
@@ -89,16 +89,16 @@ describe("no orphan file remains", () => {
 
   test("after a photo is removed", async () => {
     const app = await openEditorWithPhoto();
-    await press("Remove photo");
-    await press("Save");
+    await pressControl("Remove photo");
+    await pressControl("Save");
     expect(await readPhotoUri(app)).toBeNull();
     expect(listPhotoFiles(app)).toEqual([]);
   });
 
   test("after the editor is cancelled", async () => {
     const app = await openEditorWithPhoto();
-    await press("Gallery");
-    await press("Close");
+    await pressControl("Gallery");
+    await pressControl("Close");
     await app.answerDialog("Discard");
     expect(listPhotoFiles(app)).toEqual([SAVED_PHOTO_URI]);
   });
@@ -113,10 +113,10 @@ describe("no orphan file remains", () => {
 
 test("closing the editor during a pending write keeps the new photo file", async () => {
   const app = await openEditorWithPhoto();
-  await press("Gallery");
+  await pressControl("Gallery");
   app.storage.holdWrites();
-  await press("Save");
-  await press("Close");
+  await pressControl("Save");
+  await pressControl("Close");
   await app.answerDialog("Discard");
   app.storage.releaseWrites();
   await waitUntilSettled();
@@ -128,6 +128,6 @@ test("closing the editor during a pending write keeps the new photo file", async
 test("no photo file is deleted while the players cannot be read", async () => {
   const app = await openEditorWithPhoto();
   app.storage.failReads("players");
-  await press("Close");
+  await pressControl("Close");
   expect(listPhotoFiles(app)).toEqual([SAVED_PHOTO_URI]);
 });

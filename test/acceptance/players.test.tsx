@@ -7,7 +7,7 @@ import {
 } from "@test/playerSteps";
 import {
   openFirstRound,
-  press,
+  pressControl,
   pressElement,
   renderApp,
   typeText,
@@ -23,13 +23,13 @@ const playedRound = recordGames(
 async function addPlayer(name) {
   await openNewPlayerEditor();
   await typeText("Name", name);
-  await press("Save");
+  await pressControl("Save");
 }
 
 async function renamePlayer(name, newName) {
   await selectPlayerOption(name, "Edit player");
   await typeText("Name", newName);
-  await press("Save");
+  await pressControl("Save");
 }
 
 async function readNames(app) {
@@ -39,7 +39,7 @@ async function readNames(app) {
 describe("the list", () => {
   test("shows the empty state without players", async () => {
     await renderApp();
-    await press("Players");
+    await pressControl("Players");
     expect(screen.getByText("No players yet")).toBeOnTheScreen();
   });
 
@@ -48,7 +48,7 @@ describe("the list", () => {
       players: ["A", "B", "C", "D", "E"].map((name) => buildPlayer(name)),
       rounds: [buildRound(), buildRound({ id: "round-2", names: ["A", "B", "D"] })],
     });
-    await press("Players");
+    await pressControl("Players");
     expect(getPlayerRow("A")).toHaveAccessibleName("A, 2 rounds");
     expect(getPlayerRow("D")).toHaveAccessibleName("D, 1 round");
     expect(getPlayerRow("E")).toHaveAccessibleName("E, No rounds yet");
@@ -56,7 +56,7 @@ describe("the list", () => {
 
   test("opens the editor through an accessibility action", async () => {
     await renderApp({ players: [buildPlayer("Anna")] });
-    await press("Players");
+    await pressControl("Players");
     const nativeEvent = { actionName: "Edit player" };
     fireEvent(getPlayerRow("Anna"), "accessibilityAction", { nativeEvent });
     await waitUntilSettled();
@@ -95,7 +95,7 @@ describe("adding a player", () => {
     await addPlayer("Anna");
     expect(screen.getByText("Not saved: storage error")).toBeOnTheScreen();
     app.storage.clearFaults();
-    await press("Save");
+    await pressControl("Save");
     expect(getPlayerRow("Anna")).toBeOnTheScreen();
   });
 
@@ -113,7 +113,7 @@ describe("adding a player", () => {
     const app = await renderApp();
     await openNewPlayerEditor();
     await typeText("Name", "Anna");
-    await press("Close");
+    await pressControl("Close");
     await app.answerDialog("Keep editing");
     expect(screen.getByDisplayValue("Anna")).toBeOnTheScreen();
   });
@@ -123,7 +123,7 @@ describe("renaming a player", () => {
   test("shows the new name in their round and changes no total", async () => {
     await renderApp({ rounds: [playedRound] });
     await renamePlayer("A", "Anna");
-    await press("Rounds");
+    await pressControl("Rounds");
     await openFirstRound();
     expect(screen.getByRole("button", { name: /^Anna, 146 points/ })).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: /^B, 0 points/ })).toBeOnTheScreen();
@@ -156,11 +156,11 @@ describe("deleting a player", () => {
 
   test("returns from the editor past the statistics to the list", async () => {
     const app = await renderApp({ players: [buildPlayer("Anna")] });
-    await press("Players");
+    await pressControl("Players");
     await pressElement(getPlayerRow("Anna"));
-    await press(/^Edit/);
+    await pressControl(/^Edit/);
     await typeText("Name", "Annie");
-    await press("Delete player");
+    await pressControl("Delete player");
     await app.answerDialog("Delete");
     expect(app.getDialog()).toBeUndefined();
     expect(screen.getByText("No players yet")).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import {
   buildRound,
   recordGames,
 } from "@test/builders";
-import { press, renderApp, renderRound } from "@test/renderApp";
+import { pressControl, renderApp, renderRound } from "@test/renderApp";
 import {
   enterGame,
   FOUR_NAMES,
@@ -46,7 +46,7 @@ describe("acceptance checks", () => {
     await startRound(["A", "B", "C"], "Seeger-Fabian");
     await enterGame("A", "with 2", "Hand");
     expect(screen.getByTestId("game-value")).toHaveTextContent("96");
-    await press(/^Won/);
+    await pressControl(/^Won/);
     expect(getShownTotals()).toEqual({ A: 146, B: 0, C: 0 });
     expect(getBanner().getByText("A won Grand 96")).toBeOnTheScreen();
   });
@@ -67,7 +67,7 @@ describe("acceptance checks", () => {
   test("6: an inactive player is skipped and keeps their total", async () => {
     const round = buildRound({ names: FOUR_NAMES, dealerId: "C" });
     await renderRound(recordGames(round, buildNormalInput("B", "clubs")));
-    await press("Set B inactive");
+    await pressControl("Set B inactive");
     expect(getShownDeal()).toEqual(["D", "A", "C", "D"]);
     await enterGame("A", "Clubs", /^Lost/);
     expect(getShownTotals()).toEqual({ A: -98, B: 74, C: 40, D: 40 });
@@ -76,7 +76,7 @@ describe("acceptance checks", () => {
 
   test("7: a passed deal adds a row with 0 points and moves the dealer on", async () => {
     await renderRound(buildRound());
-    await press("Passed in");
+    await pressControl("Passed in");
     expect(getShownTotals()).toEqual({ A: 0, B: 0, C: 0 });
     expect(getShownDeal()).toEqual(["A", "B", "C", "A"]);
     expect(await readGameRows()).toEqual(["#1 passed 0 (dealer C)"]);
@@ -108,7 +108,7 @@ describe("an open round", () => {
     "opens on %s without games, with the banner",
     async (tab) => {
       await renderRound(buildRound());
-      await press(tab);
+      await pressControl(tab);
       expect(screen.getByRole("tab", { name: tab })).toBeSelected();
       expect(getBanner().getByText("No games yet")).toBeOnTheScreen();
     },
@@ -124,14 +124,14 @@ describe("an open round", () => {
     const { keepAwake } = (await renderRound(buildRound())).services;
     expect(keepAwake.activate).toHaveBeenCalledTimes(1);
     expect(keepAwake.deactivate).not.toHaveBeenCalled();
-    await press("Back");
+    await pressControl("Back");
     expect(keepAwake.deactivate).toHaveBeenCalledTimes(1);
   });
 
   test("reopens when the game that reached the Bierlachs limit is undone", async () => {
     const lostGrand = buildNormalInput("A", "grand", { won: false });
     await renderRound(recordGames(buildRoundNearLimit(), lostGrand));
-    await press("Undo last game");
+    await pressControl("Undo last game");
     expect(screen.getByTestId("tile-A")).toHaveAccessibleName(/^A, 290 points/);
   });
 
@@ -139,7 +139,7 @@ describe("an open round", () => {
     await renderRound(recordGames(buildRound(), buildNormalInput("B", "grand")));
     await pressInOrder("More", "Finish round");
     expect(screen.getByText("B won with 98")).toBeOnTheScreen();
-    await press("Settlement");
+    await pressControl("Settlement");
     expect(screen.getByText(/^Who pays whom/i)).toBeOnTheScreen();
   });
 });
@@ -160,7 +160,7 @@ describe("the Rounds list", () => {
   test("shows a new game after going back", async () => {
     await renderRound(buildRound());
     await enterGame("A", /^Won/);
-    await press("Back");
+    await pressControl("Back");
     expect(screen.getByTestId("round-card")).toHaveAccessibleName(/1 game, A leads with 98$/);
   });
 
@@ -175,7 +175,7 @@ describe("the Rounds list", () => {
 
   test("deletes a round after a confirmation", async () => {
     const app = await renderApp({ rounds });
-    await press("Delete Newer");
+    await pressControl("Delete Newer");
     await app.answerDialog("Delete");
     expect(screen.getByTestId("round-card")).toHaveAccessibleName(/^Older/);
     expect(app.storage.dumpEntries()).not.toHaveProperty(["round:newer"]);
@@ -183,7 +183,7 @@ describe("the Rounds list", () => {
 
   test("keeps a round whose deletion is cancelled", async () => {
     const app = await renderApp({ rounds });
-    await press("Delete Newer");
+    await pressControl("Delete Newer");
     await app.answerDialog("Cancel");
     expect(screen.getAllByTestId("round-card")).toHaveLength(2);
   });
@@ -191,7 +191,7 @@ describe("the Rounds list", () => {
   test("reports a failed deletion and keeps the round", async () => {
     const app = await renderApp({ rounds });
     app.storage.failWrites();
-    await press("Delete Newer");
+    await pressControl("Delete Newer");
     await app.answerDialog("Delete");
     expect(screen.getByText("Not deleted: storage error")).toBeOnTheScreen();
     expect(screen.getAllByTestId("round-card")).toHaveLength(2);

@@ -1,5 +1,5 @@
 import { buildRound, PASSED, recordGames } from "@test/builders";
-import { press, renderRound } from "@test/renderApp";
+import { pressControl, renderRound } from "@test/renderApp";
 import {
   enterGame,
   getButton,
@@ -46,7 +46,7 @@ describe("with auto-save on", () => {
 
   test("closing a Ramsch that is being written does not offer to discard it", async () => {
     const app = await renderRound(buildRound());
-    await press("Ramsch");
+    await pressControl("Ramsch");
     await typeCardPoints({ A: 70, B: 30 });
     app.storage.holdWrites();
     await pressInOrder("Save", "Close");
@@ -81,7 +81,7 @@ describe("with auto-save on", () => {
     expect(screen.getByText(NOT_SAVED)).toBeOnTheScreen();
     expect(getShownTotals().A).toBe(98);
     app.storage.clearFaults();
-    await press("Try again");
+    await pressControl("Try again");
     expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
     expect(await countStoredGames(app)).toBe(1);
   });
@@ -102,7 +102,7 @@ describe("with auto-save on", () => {
 
   test("there is no Save button", async () => {
     await renderRound(buildRound());
-    await press("Passed in");
+    await pressControl("Passed in");
     expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
   });
 });
@@ -114,7 +114,7 @@ describe.each([true, false])("a double tap with autoSave %s", (autoSave) => {
   ])("on %s counts once", async (name, expectedGameCount) => {
     await renderRound(recordGames(buildRound({ autoSave }), PASSED, PASSED));
     await pressThenWait(name);
-    await press(name);
+    await pressControl(name);
     expect(await readGameRows()).toHaveLength(expectedGameCount);
   });
 
@@ -122,7 +122,7 @@ describe.each([true, false])("a double tap with autoSave %s", (autoSave) => {
     await renderRound(buildRound({ autoSave }));
     await pressTile("A");
     await pressThenWait(/^Won/);
-    await press("Undo last game");
+    await pressControl("Undo last game");
     expect(getShownTotals().A).toBe(98);
   });
 });
@@ -134,7 +134,7 @@ describe("with auto-save off", () => {
     await pressInOrder("Passed in", "Passed in", "Set dealer", "A");
     expect(screen.getByText("2 games not saved")).toBeOnTheScreen();
     expect(app.storage.getWrittenKeys()).toEqual(writtenKeys);
-    await press("Save");
+    await pressControl("Save");
     expect(screen.getByText("All saved")).toBeOnTheScreen();
     expect(await countStoredGames(app)).toBe(2);
   });
@@ -148,7 +148,7 @@ describe("with auto-save off", () => {
   test("a failed Save keeps the round open", async () => {
     const app = await renderUnsavedGame();
     app.storage.failWrites();
-    await press("Back");
+    await pressControl("Back");
     await app.answerDialog("Save");
     expect(screen.getByText(NOT_SAVED)).toBeOnTheScreen();
     expect(getShownTotals().A).toBe(98);
@@ -157,7 +157,7 @@ describe("with auto-save off", () => {
   test("a game entered during the delayed Save of leaving is not lost", async () => {
     const app = await renderUnsavedGame();
     app.storage.holdWrites();
-    await press("Back");
+    await pressControl("Back");
     await app.answerDialog("Save");
     await enterGame("B", /^Won/);
     await releaseWrites(app);
@@ -166,7 +166,7 @@ describe("with auto-save off", () => {
   });
 
   describe.each([
-    ["the header", () => press("Back"), "New round"],
+    ["the header", () => pressControl("Back"), "New round"],
     ["the system's back action", performSystemBack, "New round"],
     ["Play again", () => pressInOrder("More", "Play again"), "Start"],
   ])("leaving by %s", (_name, leaveRound, nextButtonName) => {

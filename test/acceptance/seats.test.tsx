@@ -1,5 +1,5 @@
 import { buildNormalInput, buildPlayer, buildRound, PASSED, recordGames } from "@test/builders";
-import { press, renderRound, typeText } from "@test/renderApp";
+import { pressControl, renderRound, typeText } from "@test/renderApp";
 import {
   enterGame,
   FIVE_NAMES,
@@ -26,27 +26,27 @@ async function openLateJoiner(round) {
 describe("an inactive player", () => {
   test("who would deal next at a table of five passes the deal to the next player", async () => {
     await renderRound(recordGames(buildRound({ names: FIVE_NAMES }), PASSED));
-    await press("Set A inactive");
+    await pressControl("Set A inactive");
     expect(getShownDeal()).toEqual(["B", "C", "D", "E"]);
   });
 
   test("gets the deal back through the toast's Undo", async () => {
     await renderRound(buildRound({ names: FIVE_NAMES }));
-    await press("Set E inactive");
+    await pressControl("Set E inactive");
     expect(screen.getByTestId("toast")).toHaveTextContent(/E is inactive/);
-    await press("Undo");
+    await pressControl("Undo");
     expect(getShownDeal()).toEqual(["E", "A", "B", "C"]);
   });
 
   test("blocks entry at a table of three until they are active again", async () => {
     await renderRound(buildRound());
-    await press("Set B inactive");
+    await pressControl("Set B inactive");
     expect(getBanner().getByText(TOO_FEW_PLAYERS)).toBeOnTheScreen();
     expect(getButton("Passed in")).toBeDisabled();
     expect(getButton("Ramsch")).toBeDisabled();
     await pressTile("A");
     expect(screen.getByTestId("toast")).toHaveTextContent(TOO_FEW_PLAYERS, { exact: false });
-    await press("Set B active");
+    await pressControl("Set B active");
     expect(getShownDeal()).toEqual(["C", "A", "B", "C"]);
   });
 
@@ -63,7 +63,7 @@ describe("the dealer", () => {
     await renderRound(buildRound({ names: FOUR_NAMES }));
     await pressInOrder("Set dealer", "B");
     expect(getShownDeal()).toEqual(["B", "C", "D", "A"]);
-    await press("Passed in");
+    await pressControl("Passed in");
     expect(getShownDeal()).toEqual(["C", "D", "A", "B"]);
   });
 
@@ -81,7 +81,7 @@ describe("a late joiner", () => {
     const app = await openLateJoiner(recordGames(buildRound(), buildNormalInput("A", "clubs")));
     await pressInOrder("Add D", "A", "Add to the round");
     expect(screen.getByTestId("toast")).toHaveTextContent(/Average to Games attended/);
-    await press("Back");
+    await pressControl("Back");
     expect(getShownDeal()).toEqual(["A", "D", "B", "C"]);
     expect(getShownTotals()).toEqual({ A: 74, B: 0, C: 0, D: 0 });
     expect((await readStoredRound(app)).settlementMode).toBe("gamesAttended");
@@ -90,21 +90,21 @@ describe("a late joiner", () => {
   test("can be a new player", async () => {
     await openLateJoiner(buildRound());
     await typeText("Who joins?", " Emil ");
-    await press("Add to the round");
+    await pressControl("Add to the round");
     expect(getButton("Emil, seat 4")).toBeOnTheScreen();
   });
 
   test("cannot have the name of a seated player", async () => {
     await openLateJoiner(buildRound());
     await typeText("Who joins?", "a");
-    await press("Add to the round");
+    await pressControl("Add to the round");
     expect(screen.getByText("There is already a player called A.")).toBeOnTheScreen();
   });
 
   test("cannot have the name of a seated player who was deleted from Players", async () => {
     await openLateJoiner(buildRound({ names: ["A", "B", "Gustav"] }));
     await typeText("Who joins?", "Gustav");
-    await press("Add to the round");
+    await pressControl("Add to the round");
     expect(screen.getByText("There is already a player called Gustav.")).toBeOnTheScreen();
   });
 

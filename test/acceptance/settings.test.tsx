@@ -1,16 +1,16 @@
-import { press, renderApp, typeText, waitUntilSettled } from "@test/renderApp";
+import { pressControl, renderApp, typeText, waitUntilSettled } from "@test/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 async function renderSettings(options = {}) {
   const app = await renderApp(options);
-  await press("Settings");
+  await pressControl("Settings");
   return app;
 }
 
 async function restartOnSettings(app) {
   await app.restart();
-  await press("Settings");
+  await pressControl("Settings");
 }
 
 function getRow(name) {
@@ -19,8 +19,8 @@ function getRow(name) {
 
 test("the default method survives a restart", async () => {
   const app = await renderSettings();
-  await press(/^Counting method/);
-  await press(/^Bierlachs/, "radio");
+  await pressControl(/^Counting method/);
+  await pressControl(/^Bierlachs/, "radio");
   await restartOnSettings(app);
   expect(getRow("Counting method, Bierlachs")).toBeOnTheScreen();
 });
@@ -28,8 +28,8 @@ test("the default method survives a restart", async () => {
 test("a failed write is reported and keeps the previous choice", async () => {
   const app = await renderSettings();
   app.storage.failWrites();
-  await press(/^Counting method/);
-  await press(/^Plus/, "radio");
+  await pressControl(/^Counting method/);
+  await pressControl(/^Plus/, "radio");
   expect(screen.getByText("Not saved: storage error")).toBeOnTheScreen();
   expect(getRow("Counting method, Seeger-Fabian")).toBeOnTheScreen();
 });
@@ -37,18 +37,18 @@ test("a failed write is reported and keeps the previous choice", async () => {
 describe("the default rate", () => {
   test("accepts a fraction with a decimal comma", async () => {
     const app = await renderSettings();
-    await press(/^Rate per point/);
+    await pressControl(/^Rate per point/);
     await typeText("Rate per point", "0,25");
-    await press("Save");
+    await pressControl("Save");
     await restartOnSettings(app);
     expect(getRow("Rate per point, 1/4 cent")).toBeOnTheScreen();
   });
 
   test("refuses a negative number", async () => {
     const app = await renderSettings();
-    await press(/^Rate per point/);
+    await pressControl(/^Rate per point/);
     await typeText("Rate per point", "-1");
-    await press("Save");
+    await pressControl("Save");
     expect(screen.getByText(/^Enter 0 to 999 cents/)).toBeOnTheScreen();
     expect(app.storage.getWrittenKeys()).toEqual([]);
   });
@@ -57,17 +57,17 @@ describe("the default rate", () => {
 describe("the currency symbol", () => {
   test("is saved from a shortcut", async () => {
     await renderSettings();
-    await press(/^Currency symbol/);
-    await press("CHF", "radio");
-    await press("Save");
+    await pressControl(/^Currency symbol/);
+    await pressControl("CHF", "radio");
+    await pressControl("Save");
     expect(getRow("Currency symbol, CHF")).toBeOnTheScreen();
   });
 
   test.each([" ", "Francs"])("refuses %j", async (symbol) => {
     const app = await renderSettings();
-    await press(/^Currency symbol/);
+    await pressControl(/^Currency symbol/);
     await typeText("Currency symbol", symbol);
-    await press("Save");
+    await pressControl("Save");
     expect(screen.getByText("Enter a symbol of 1 to 5 characters.")).toBeOnTheScreen();
     expect(app.storage.getWrittenKeys()).toEqual([]);
   });
@@ -75,14 +75,14 @@ describe("the currency symbol", () => {
 
 test("the chosen theme is applied to native views", async () => {
   const app = await renderSettings();
-  await press(/^Theme/);
-  await press("Dark", "radio");
+  await pressControl(/^Theme/);
+  await pressControl("Dark", "radio");
   expect(app.services.appearance.setColorScheme).toHaveBeenLastCalledWith("dark");
 });
 
 test("a choice is saved if the next sheet opens before the first is dismissed", async () => {
   const app = await renderSettings();
-  await press(/^Theme/);
+  await pressControl(/^Theme/);
   const controls = [screen.getByRole("radio", { name: "Dark" }), getRow(/^Language/)];
   act(() => {
     for (const control of controls) fireEvent.press(control);
@@ -94,7 +94,7 @@ test("a choice is saved if the next sheet opens before the first is dismissed", 
 describe("the language", () => {
   test("follows the phone", async () => {
     await renderApp({ languageTags: ["de-AT"] });
-    await press("Einstellungen");
+    await pressControl("Einstellungen");
     expect(getRow("Sprache, System")).toBeOnTheScreen();
   });
 
@@ -110,15 +110,15 @@ describe("the language", () => {
 
   test("can be overridden without a restart", async () => {
     await renderSettings();
-    await press(/^Language/);
-    await press("Deutsch", "radio");
+    await pressControl(/^Language/);
+    await pressControl("Deutsch", "radio");
     expect(getRow("Sprache, Deutsch")).toBeOnTheScreen();
   });
 });
 
 test("About gives the version, the privacy statement, the backup note and the methods", async () => {
   await renderSettings();
-  await press(/^About Wenzel/);
+  await pressControl(/^About Wenzel/);
   const expectedTexts = [/Version 1\.0\.0/, /collects no data/, /only backup/, /buys the beer/];
   for (const text of expectedTexts) expect(screen.getByText(text)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { buildNormalInput, buildRound, recordGames } from "@test/builders";
-import { openFirstRound, press, renderRound } from "@test/renderApp";
+import { openFirstRound, pressControl, renderRound } from "@test/renderApp";
 import { screen } from "@testing-library/react-native";
 
 /** Classic counting: A wins Hearts for 100, and C loses Hearts for −100. */
@@ -13,7 +13,7 @@ function buildPlayedRound(overrides = {}) {
 
 async function renderSettlement(round, options = {}) {
   const app = await renderRound(round, options);
-  await press(/^(Settlement|Abrechnung)$/);
+  await pressControl(/^(Settlement|Abrechnung)$/);
   return app;
 }
 
@@ -61,17 +61,17 @@ it("says that nobody pays if all are level", async () => {
 
 it("settles in the selected mode, also after a restart", async () => {
   const app = await renderSettlement(buildPlayedRound());
-  await press("Pairwise");
+  await pressControl("Pairwise");
   await app.restart();
   await openFirstRound();
-  await press("Settlement");
+  await pressControl("Settlement");
   expect(screen.getByRole("radio", { name: "Pairwise" })).toBeChecked();
   expect(getAmounts()).toEqual(["+€3.00", "€0.00", "−€3.00"]);
 });
 
 it("shares the settlement as text", async () => {
   const { services } = await renderSettlement(buildPlayedRound({ title: "Friday" }));
-  await press("Share");
+  await pressControl("Share");
   expect(services.sharing.shareText.mock.calls[0][0].split("\n")).toEqual([
     expect.stringMatching(/^Settlement · Friday · \d Jan 2027$/),
     "Classic · 2 games",
@@ -88,16 +88,16 @@ it("shares the settlement as text", async () => {
 it("reports a share sheet that fails to open", async () => {
   const { services } = await renderSettlement(buildPlayedRound());
   services.sharing.shareText.mockRejectedValueOnce(new Error("Injected share failure"));
-  await press("Share");
+  await pressControl("Share");
   expect(screen.getByText(/share sheet could not be opened/)).toBeOnTheScreen();
 });
 
 it("finishes and reopens the round", async () => {
   const { services } = await renderSettlement(buildPlayedRound());
   const getStatus = async () => (await services.store.loadRound("round-1")).value.status;
-  await press("Finish round");
+  await pressControl("Finish round");
   expect(await getStatus()).toBe("finished");
-  await press("Reopen round");
+  await pressControl("Reopen round");
   expect(await getStatus()).toBe("open");
 });
 

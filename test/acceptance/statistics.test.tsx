@@ -1,5 +1,5 @@
 import { buildNormalInput, buildPlayer, buildRound, PASSED, recordGames } from "@test/builders";
-import { press, renderApp, renderRound } from "@test/renderApp";
+import { pressControl, renderApp, renderRound } from "@test/renderApp";
 import { screen } from "@testing-library/react-native";
 
 /** Totals: A 48, B 40 and C 40. */
@@ -15,8 +15,8 @@ function buildPlayedRound(overrides = {}) {
 describe("round statistics", () => {
   async function renderStatistics(round) {
     await renderRound(round);
-    await press("More");
-    await press("Statistics");
+    await pressControl("More");
+    await pressControl("Statistics");
   }
 
   it("open with no games", async () => {
@@ -46,8 +46,8 @@ describe("round statistics", () => {
 
 describe("player statistics", () => {
   async function openPlayerA() {
-    await press(/^Players/);
-    await press(/^A\b(?!dd)/);
+    await pressControl(/^Players/);
+    await pressControl(/^A\b(?!dd)/);
   }
 
   it("open for a player with no rounds", async () => {
@@ -89,25 +89,25 @@ describe("player statistics", () => {
     storage.failReads("round:round-1");
     await openPlayerA();
     storage.clearFaults();
-    await press("Try again");
+    await pressControl("Try again");
     expect(screen.getByLabelText("Round, 1")).toBeOnTheScreen();
   });
 
   it("open a recent round, and reflect its changes afterwards", async () => {
     await renderApp({ rounds: [buildPlayedRound({ title: "Friday" })] });
     await openPlayerA();
-    await press(/^Friday/);
-    await press("Undo last game");
-    await press("Undo last game");
-    await press("Back");
+    await pressControl(/^Friday/);
+    await pressControl("Undo last game");
+    await pressControl("Undo last game");
+    await pressControl("Back");
     expect(screen.getByLabelText("Win rate, 100%")).toBeOnTheScreen();
   });
 
   it("close when the player is deleted in the editor", async () => {
     const app = await renderApp({ players: [buildPlayer("A")] });
     await openPlayerA();
-    await press("Edit");
-    await press("Delete player");
+    await pressControl("Edit");
+    await pressControl("Delete player");
     await app.answerDialog("Delete");
     expect(screen.getByText("No players yet")).toBeOnTheScreen();
   });

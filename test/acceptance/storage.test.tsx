@@ -2,7 +2,13 @@ import { buildPlayer, buildRound } from "@test/builders";
 import { createFakeServices } from "@test/fakeServices";
 import { createFakeStorage } from "@test/fakeStore";
 import { getPlayerRow } from "@test/playerSteps";
-import { openFirstRound, press, renderApp, renderRound, waitUntilSettled } from "@test/renderApp";
+import {
+  openFirstRound,
+  pressControl,
+  renderApp,
+  renderRound,
+  waitUntilSettled,
+} from "@test/renderApp";
 import { getSharedFile } from "@test/transferSteps";
 import { render, screen } from "@testing-library/react-native";
 import { App } from "@/App";
@@ -14,7 +20,7 @@ function renderUnreadableValue(key, options = {}) {
 }
 
 async function moveAside(app) {
-  await press("Move aside");
+  await pressControl("Move aside");
   await app.answerDialog("Move aside");
 }
 
@@ -35,7 +41,7 @@ describe.each(["players", "settings"])("unreadable %s", (key) => {
 
 test("an unreadable value is shared exactly as stored", async () => {
   const app = await renderUnreadableValue("players");
-  await press("Share");
+  await pressControl("Share");
   expect(getSharedFile(app).text).toBe(UNREADABLE_TEXT);
 });
 
@@ -52,7 +58,7 @@ test("a failed read at start-up can be retried", async () => {
   storage.failReads();
   await renderApp({ storage });
   storage.clearFaults();
-  await press("Try again");
+  await pressControl("Try again");
   expect(screen.getByText("No rounds yet")).toBeOnTheScreen();
 });
 
@@ -100,11 +106,11 @@ describe("the error boundary", () => {
   test("restarts the app with its data", async () => {
     const app = await renderApp({ players: [playerWithPhoto] });
     const fault = injectError(app.services.photos, "resolvePhotoUri");
-    await press("Players");
+    await pressControl("Players");
     expect(screen.getByText(/^Your saved rounds and players are kept/)).toBeOnTheScreen();
     fault.mockRestore();
-    await press("Restart");
-    await press("Players");
+    await pressControl("Restart");
+    await pressControl("Players");
     expect(getPlayerRow("A")).toBeOnTheScreen();
   });
 
@@ -119,12 +125,12 @@ describe("the error boundary", () => {
 
   test("keeps the unsaved games of an open round", async () => {
     const app = await renderRound(buildRound({ autoSave: false }), { players: [playerWithPhoto] });
-    await press("Passed in");
-    await press("Table");
+    await pressControl("Passed in");
+    await pressControl("Table");
     const fault = injectError(app.services.photos, "resolvePhotoUri");
-    await press("List");
+    await pressControl("List");
     fault.mockRestore();
-    await press("Restart");
+    await pressControl("Restart");
     expect(screen.getByText("1 game not saved")).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,5 @@
 import { buildNormalInput, buildRound, PASSED, recordGames } from "@test/builders";
-import { press, renderRound, waitUntilSettled } from "@test/renderApp";
+import { pressControl, renderRound, waitUntilSettled } from "@test/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 const HIDDEN = { includeHiddenElements: true };
@@ -11,8 +11,8 @@ function buildRoundOf(gameCount, overrides = {}) {
 
 async function startExport(round) {
   const app = await renderRound(round);
-  await press("Table");
-  await press("Export image");
+  await pressControl("Table");
+  await pressControl("Export image");
   return app;
 }
 
@@ -81,7 +81,7 @@ it("fits 8 players and 60 games on one image of at most 4096 pixels a side", asy
 
 it("lets the user pick a page of a longer round, and carries the scores over", async () => {
   await startExport(buildRoundOf(62));
-  await press("Page 2 of 2, Games 61 to 62");
+  await pressControl("Page 2 of 2, Games 61 to 62");
   expect(getImageText()).toContain("|Brought forward|24|0|0|61|passed|62|passed|Game points|");
 });
 

@@ -1,6 +1,12 @@
 import { buildNormalInput, buildPlayer, buildRound, PASSED, recordGames } from "@test/builders";
 import { getPlayerRow } from "@test/playerSteps";
-import { openFirstRound, press, pressElement, renderApp, waitUntilSettled } from "@test/renderApp";
+import {
+  openFirstRound,
+  pressControl,
+  pressElement,
+  renderApp,
+  waitUntilSettled,
+} from "@test/renderApp";
 import { buildExportText, getSharedFile, openImport, stubPickedFile } from "@test/transferSteps";
 import { screen, within } from "@testing-library/react-native";
 import { MAX_IMPORT_BYTE_COUNT } from "@/lib/import-export/limits";
@@ -19,17 +25,17 @@ async function readGameCounts(app) {
 
 test("check 12: a round that is exported, deleted and imported has identical totals", async () => {
   const app = await renderApp({ rounds: [round] });
-  await press("Settings");
-  await press("Export one round");
-  await press(/^Friday, .*2 games$/);
-  await press("Rounds");
-  await press(/^Delete/);
+  await pressControl("Settings");
+  await pressControl("Export one round");
+  await pressControl(/^Friday, .*2 games$/);
+  await pressControl("Rounds");
+  await pressControl(/^Delete/);
   await app.answerDialog("Delete");
 
   stubPickedFile(app, getSharedFile(app).text);
-  await press("Import a round file");
-  await press("Import");
-  await press("Show rounds");
+  await pressControl("Import a round file");
+  await pressControl("Import");
+  await pressControl("Show rounds");
   await openFirstRound();
 
   for (const name of [/^A, 48 points/, /^B, 40 points/, /^C, 40 points/]) {
@@ -50,10 +56,10 @@ describe("a valid file", () => {
   test("adds its players to the list", async () => {
     const app = await renderApp();
     await openImport(app, buildExportText([round]));
-    await press("Import");
+    await pressControl("Import");
     expect(screen.getByText(/^Imported 1 round with 2 games\./)).toBeOnTheScreen();
-    await press("Show rounds");
-    await press("Players");
+    await pressControl("Show rounds");
+    await pressControl("Players");
     expect(getPlayerRow("B")).toHaveAccessibleName("B, 1 round");
   });
 
@@ -61,8 +67,8 @@ describe("a valid file", () => {
     const app = await renderApp();
     await openImport(app, buildExportText([round]));
     app.storage.holdWrites();
-    await press("Import");
-    await press("Close");
+    await pressControl("Import");
+    await pressControl("Close");
     expect(screen.getByRole("progressbar", { name: "Importing" })).toBeOnTheScreen();
     app.storage.releaseWrites();
     await waitUntilSettled();
@@ -73,11 +79,11 @@ describe("a valid file", () => {
     const app = await renderApp();
     await openImport(app, buildExportText([round]));
     app.storage.failAtWrite(4);
-    await press("Import");
+    await pressControl("Import");
     expect(screen.getByText(/^Storage error: no round was added/)).toBeOnTheScreen();
     expect(await readGameCounts(app)).toEqual([]);
-    await press("Try again");
-    await press("Import");
+    await pressControl("Try again");
+    await pressControl("Import");
     expect(await readGameCounts(app)).toEqual([2]);
   });
 });
@@ -111,8 +117,8 @@ describe("a rejected file", () => {
     const app = await renderApp();
     await openImport(app, "{");
     stubPickedFile(app, buildExportText([round]));
-    await press("Choose another file");
-    await press("Import");
+    await pressControl("Choose another file");
+    await pressControl("Import");
     expect(await readGameCounts(app)).toEqual([2]);
   });
 });
@@ -133,21 +139,21 @@ describe("a round that is already here", () => {
   test("is kept beside the imported one by default", async () => {
     const app = await openConflict(round, longerRound);
     expect(screen.getByRole("radio", { name: "Keep both" })).toBeChecked();
-    await press("Import");
+    await pressControl("Import");
     expect(await readGameCounts(app)).toEqual([2, 3]);
   });
 
   test("can be replaced", async () => {
     const app = await openConflict(round, longerRound);
-    await press("Replace");
-    await press("Import");
+    await pressControl("Replace");
+    await pressControl("Import");
     expect(await readGameCounts(app)).toEqual([3]);
   });
 
   test("is not replaced by a shorter one without confirmation", async () => {
     const app = await openConflict(longerRound, round);
-    await press("Replace");
-    await press("Import");
+    await pressControl("Replace");
+    await pressControl("Import");
     expect(app.getDialog().message).toMatch(/1 game more than the file/);
     await app.answerDialog("Cancel");
     expect(await readGameCounts(app)).toEqual([3]);
@@ -155,7 +161,7 @@ describe("a round that is already here", () => {
 
   test("leaves nothing to import if it is skipped", async () => {
     await openConflict(round, longerRound);
-    await press("Skip");
+    await pressControl("Skip");
     expect(screen.getByRole("button", { name: "Nothing to import" })).toBeDisabled();
   });
 
@@ -165,7 +171,7 @@ describe("a round that is already here", () => {
     await openImport(app, buildExportText([longerRound, recordGames(otherRound, PASSED)]));
     await pressElement(within(screen.getByLabelText("For all of them")).getByText("Skip"));
     await pressElement(within(screen.getByLabelText(/^Sunday · /)).getByText("Replace"));
-    await press("Import");
+    await pressControl("Import");
     expect(await readGameCounts(app)).toEqual([1, 2]);
   });
 });

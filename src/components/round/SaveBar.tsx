@@ -13,7 +13,7 @@ export function SaveBar() {
   const showNotSavedToast = useNotSavedToast();
   if (round.autoSave && (!isDirty || isSaving)) return null;
 
-  async function save() {
+  async function saveChanges() {
     hideToast();
     if (!(await saveRound())) showNotSavedToast();
   }
@@ -38,7 +38,7 @@ export function SaveBar() {
         aria-label={label}
         aria-busy={isSaving}
         disabled={!isDirty || isSaving}
-        onPress={save}
+        onPress={saveChanges}
         style={styles.button}
       >
         {isSaving ? (

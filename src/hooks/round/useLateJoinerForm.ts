@@ -58,5 +58,5 @@ export function useLateJoinerForm() {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  return { form, isPending, submit: () => runTask(form.handleSubmit(seatLateJoiner)) };
+  return { form, isPending, submitForm: () => runTask(form.handleSubmit(seatLateJoiner)) };
 }

@@ -13,13 +13,13 @@ export function LateJoinerScreen() {
   // The form keeps showing the table as it was before the player joins.
   const [round] = useState(useOpenRound());
   const { players } = useRoundPlayers(round);
-  const { form, isPending, submit } = useLateJoinerForm();
+  const { form, isPending, submitForm } = useLateJoinerForm();
   const { control, setValue, watch } = form;
   const maxPenalty = (round.bierlachsLimit ?? 0) - 1;
 
   return (
     <RoundFrame
-      footer={<Button label={t("lateJoiner.add")} isPending={isPending} onPress={submit} />}
+      footer={<Button label={t("lateJoiner.add")} isPending={isPending} onPress={submitForm} />}
     >
       <ScrollBody>
         <Section>

@@ -25,7 +25,7 @@ export function RoundDetailsScreen({ navigation }: RoundScreenProps<"RoundDetail
   });
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
-  const save = handleSubmit(async ({ title, rateText }) => {
+  const saveDetails = handleSubmit(async ({ title, rateText }) => {
     const options = { title: title.trim(), ...parseRate(rateText) };
     await runAction((latest) => updateRoundOptions(latest, options));
     disableDiscardGuard();
@@ -38,7 +38,7 @@ export function RoundDetailsScreen({ navigation }: RoundScreenProps<"RoundDetail
         <Button
           label={t("common.save")}
           isPending={formState.isSubmitting}
-          onPress={() => save()}
+          onPress={() => saveDetails()}
         />
       }
     >

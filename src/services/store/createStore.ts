@@ -68,7 +68,7 @@ export function createStore(storage: KeyValueStorage): Store {
       if (update.isOk()) updatedSummaries.push(summarizeRound(update.value));
       else if (["readFailed", "writeFailed"].includes(update.error.code)) return err(update.error);
     }
-    return index.commit(upsertSummaries(listing, updatedSummaries));
+    return index.commitListing(upsertSummaries(listing, updatedSummaries));
   }
 
   function deletePlayer(playerId: string): StoreResult<Player[]> {
@@ -77,7 +77,7 @@ export function createStore(storage: KeyValueStorage): Store {
       if (!deleted) return ok(players);
       const remaining = players.filter((player) => player !== deleted);
       return index
-        .load()
+        .loadListing()
         .andThen((listing) => new ResultAsync(writeNameSnapshots(listing, deleted)))
         .andThen(() => writePlayers(remaining));
     });
@@ -103,30 +103,30 @@ export function createStore(storage: KeyValueStorage): Store {
       return round;
     }
     unreadableRoundIds.delete(roundId);
-    const listing = await index.load();
+    const listing = await index.loadListing();
     if (listing.isErr()) return round;
     // An unlisted value is the remainder of an interrupted save, import or delete.
     if (!isRoundListed(listing.value, roundId)) return err({ code: "roundNotFound", roundId });
-    await index.refresh(summarizeRound(round.value));
+    await index.refreshSummary(summarizeRound(round.value));
     return round;
   }
 
   function saveRound(round: Round): StoreResult {
     const key = getRoundKey(round.id);
-    return index.load().andThen((listing) => {
+    return index.loadListing().andThen((listing) => {
       if (unreadableRoundIds.has(round.id) || listing.unreadableKeys.includes(key)) {
         return err({ code: "valueUnreadable", key } as const);
       }
       return writeValue(storage, key, round).andThen(() =>
-        index.commit(upsertSummaries(listing, [summarizeRound(round)])),
+        index.commitListing(upsertSummaries(listing, [summarizeRound(round)])),
       );
     });
   }
 
   function unlistRound(roundId: string): StoreResult {
     return index
-      .load()
-      .andThen((listing) => index.commit(removeRound(listing, roundId)))
+      .loadListing()
+      .andThen((listing) => index.commitListing(removeRound(listing, roundId)))
       .andTee(() => unreadableRoundIds.delete(roundId));
   }
 

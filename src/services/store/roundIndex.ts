@@ -21,13 +21,13 @@ const listingSchema = z.object({
 /** The value of `rounds:index`, cached in memory. Its summaries are not sorted. */
 export interface RoundIndex {
   /** Reads the index once, and rebuilds it if it is missing or unreadable. */
-  load(): StoreResult<RoundListing>;
-  /** Like `load`, and reads the `unreadableKeys` again, because a read can fail transiently. */
+  loadListing(): StoreResult<RoundListing>;
+  /** Like `loadListing`, and reads the `unreadableKeys` again, because a read can fail transiently. */
   loadAndRetryUnreadable(): StoreResult<RoundListing>;
   /** Writes `listing` unless it is already stored. The cache changes only on success. */
-  commit(listing: RoundListing): StoreResult;
+  commitListing(listing: RoundListing): StoreResult;
   /** Updates the entry of a round that was just read, if it differs. */
-  refresh(summary: RoundSummary): StoreResult<RoundListing>;
+  refreshSummary(summary: RoundSummary): StoreResult<RoundListing>;
 }
 
 export function isRoundListed(listing: RoundListing, roundId: string): boolean {
@@ -86,7 +86,7 @@ export function createRoundIndex(storage: KeyValueStorage): RoundIndex {
   /** Null if the stored text is unknown or invalid, so that the next commit writes. */
   let storedText: string | null = null;
 
-  function commit(listing: RoundListing): StoreResult {
+  function commitListing(listing: RoundListing): StoreResult {
     const text = serializeValue(listing);
     const write = text === storedText ? okAsync() : writeText(storage, INDEX_KEY, text);
     storedText = null;
@@ -99,12 +99,12 @@ export function createRoundIndex(storage: KeyValueStorage): RoundIndex {
   /** A listing that was derived from the stored rounds is valid even if it cannot be written. */
   function adoptListing(listing: RoundListing): StoreResult<RoundListing> {
     cachedListing = listing;
-    return commit(listing)
+    return commitListing(listing)
       .orElse(() => ok())
       .map(() => listing);
   }
 
-  function rebuild(): StoreResult<RoundListing> {
+  function rebuildListing(): StoreResult<RoundListing> {
     return listKeys(storage, INDEX_KEY)
       .map((keys) => scanRounds(storage, keys))
       .andThen((listing) => {
@@ -114,11 +114,11 @@ export function createRoundIndex(storage: KeyValueStorage): RoundIndex {
       });
   }
 
-  function load(): StoreResult<RoundListing> {
+  function loadListing(): StoreResult<RoundListing> {
     if (cachedListing) return okAsync(cachedListing);
     return readText(storage, INDEX_KEY).andThen((text) => {
       const parsed = text === null ? null : parseValue(INDEX_KEY, text, listingSchema);
-      if (!parsed?.isOk()) return rebuild();
+      if (!parsed?.isOk()) return rebuildListing();
       cachedListing = parsed.value;
       storedText = text;
       return parsed;
@@ -126,7 +126,7 @@ export function createRoundIndex(storage: KeyValueStorage): RoundIndex {
   }
 
   function loadAndRetryUnreadable(): StoreResult<RoundListing> {
-    return load().andThen((listing) => {
+    return loadListing().andThen((listing) => {
       if (listing.unreadableKeys.length === 0) return ok(listing);
       return ResultAsync.fromSafePromise(scanRounds(storage, listing.unreadableKeys)).andThen(
         ({ summaries, unreadableKeys }) =>
@@ -135,13 +135,13 @@ export function createRoundIndex(storage: KeyValueStorage): RoundIndex {
     });
   }
 
-  function refresh(summary: RoundSummary): StoreResult<RoundListing> {
-    return load().andThen((listing) => {
+  function refreshSummary(summary: RoundSummary): StoreResult<RoundListing> {
+    return loadListing().andThen((listing) => {
       const listed = listing.summaries.find(({ id }) => id === summary.id);
       const isCurrent = JSON.stringify(listed) === JSON.stringify(summary);
       return isCurrent ? ok(listing) : adoptListing(upsertSummaries(listing, [summary]));
     });
   }
 
-  return { load, loadAndRetryUnreadable, commit, refresh };
+  return { loadListing, loadAndRetryUnreadable, commitListing, refreshSummary };
 }

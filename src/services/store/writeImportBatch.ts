@@ -86,11 +86,11 @@ export function writeImportBatch(
       summaries.push(summarizeRound(round));
       onProgress?.(summaries.length);
     }
-    return index.commit(upsertSummaries(listing, summaries));
+    return index.commitListing(upsertSummaries(listing, summaries));
   }
 
   // Without a stored index, a restart would rebuild one from the rounds written so far.
-  const storedListing = index.load().andThrough(index.commit);
+  const storedListing = index.loadListing().andThrough(index.commitListing);
   return storedListing
     .andThrough(() => addPlayers(storage, newPlayers, undoLog))
     .andThen((listing) => new ResultAsync(writeRounds(listing)))

@@ -14,8 +14,8 @@ interface EntryFooterProps {
 export function EntryFooter({ session, form }: EntryFooterProps) {
   const { t } = useTranslation();
   const pendingInput = useEntryState()?.pendingInput ?? null;
-  const submit = useEntrySubmission(session, form.deal);
-  const props = { form, pendingInput, onSubmit: submit };
+  const submitInput = useEntrySubmission(session, form.deal);
+  const props = { form, pendingInput, onSubmit: submitInput };
   if (form.kind === "normal") return <DeclarationFooter {...props} />;
   if (form.kind === "ramsch") return <RamschFooter {...props} />;
   return (
@@ -23,7 +23,7 @@ export function EntryFooter({ session, form }: EntryFooterProps) {
       result={t("round.passedIn")}
       explanation={t("entry.passedNote")}
       isPending={pendingInput !== null}
-      onSave={() => submit({ kind: "passed" })}
+      onSave={() => submitInput({ kind: "passed" })}
     />
   );
 }

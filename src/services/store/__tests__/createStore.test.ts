@@ -7,15 +7,15 @@ import {
   listRoundIds,
   openStore,
   readAfterRestart,
-  unwrap,
   unwrapError,
+  unwrapResult,
 } from "./helpers";
 
 test("a fresh install is empty and writes nothing", async () => {
   const { storage, store } = openStore();
-  expect(await unwrap(store.getPlayers())).toEqual([]);
-  expect(await unwrap(store.getSettings())).toEqual(DEFAULT_SETTINGS);
-  expect(await unwrap(store.listRounds())).toEqual({ summaries: [], unreadableKeys: [] });
+  expect(await unwrapResult(store.getPlayers())).toEqual([]);
+  expect(await unwrapResult(store.getSettings())).toEqual(DEFAULT_SETTINGS);
+  expect(await unwrapResult(store.listRounds())).toEqual({ summaries: [], unreadableKeys: [] });
   expect(storage.getWrittenKeys()).toEqual([]);
 });
 
@@ -27,7 +27,10 @@ test("the stored keys of schema version 1 open", async () => {
   expect(getTotals(roundsById.bierlachs)).toEqual([0, 321, 33, 33]);
   expect(getTotals(roundsById["five-players"])).toEqual([-86, 24, 24, 24, 24]);
   expect(players.map(({ name }) => name)).toEqual(["Greta", "Jörg", "Mehmet", "Wiebke"]);
-  expect(await unwrap(store.getSettings())).toMatchObject({ theme: "dark", defaultRateDivisor: 4 });
+  expect(await unwrapResult(store.getSettings())).toMatchObject({
+    theme: "dark",
+    defaultRateDivisor: 4,
+  });
 });
 
 test("concurrent settings updates are both kept", async () => {
@@ -36,7 +39,7 @@ test("concurrent settings updates are both kept", async () => {
     store.updateSettings({ theme: "dark" }),
     store.updateSettings({ language: "de" }),
   ]);
-  expect(await unwrap(store.getSettings())).toMatchObject({ theme: "dark", language: "de" });
+  expect(await unwrapResult(store.getSettings())).toMatchObject({ theme: "dark", language: "de" });
 });
 
 describe("players", () => {
@@ -51,9 +54,12 @@ describe("players", () => {
   test("a deleted player's current name stays in their rounds and in the index", async () => {
     const { store } = openStore(await buildEntries(buildPlayedRound("first")));
     await store.savePlayer(buildPlayer("A", { name: "Anna" }));
-    expect(await unwrap(store.deletePlayer("A"))).toEqual([buildPlayer("B"), buildPlayer("C")]);
-    expect((await unwrap(store.listRounds())).summaries[0].playerNames.A).toBe("Anna");
-    expect((await unwrap(store.loadRound("first"))).playerNames.A).toBe("Anna");
+    expect(await unwrapResult(store.deletePlayer("A"))).toEqual([
+      buildPlayer("B"),
+      buildPlayer("C"),
+    ]);
+    expect((await unwrapResult(store.listRounds())).summaries[0].playerNames.A).toBe("Anna");
+    expect((await unwrapResult(store.loadRound("first"))).playerNames.A).toBe("Anna");
   });
 });
 
@@ -99,7 +105,7 @@ describe("rounds", () => {
     storage.failAtWrite(2);
     const error = await unwrapError(store.saveRound(round));
     expect(error).toEqual({ code: "writeFailed", key: "rounds:index" });
-    await unwrap(store.saveRound(round));
+    await unwrapResult(store.saveRound(round));
     expect((await readAfterRestart(storage)).roundsById).toEqual({ first: round });
   });
 
@@ -112,7 +118,7 @@ describe("rounds", () => {
   test("a deleted round stays deleted if its value cannot be removed", async () => {
     const { storage, store } = openStore(await buildEntries(buildPlayedRound("first")));
     storage.failAtWrite(2);
-    await unwrap(store.deleteRound("first"));
+    await unwrapResult(store.deleteRound("first"));
     expect(await unwrapError(store.loadRound("first"))).toMatchObject({ code: "roundNotFound" });
   });
 });
@@ -126,26 +132,26 @@ describe("opening a round", () => {
 
   test("writes nothing if its index entry is current", async () => {
     const { storage, store } = openStore(await buildEntries(buildPlayedRound("first")));
-    await unwrap(store.loadRound("first"));
+    await unwrapResult(store.loadRound("first"));
     expect(storage.getWrittenKeys()).toEqual([]);
   });
 
   test("refreshes a stale index entry", async () => {
     const { storage, store } = await openStoreWithStaleIndex();
     await store.loadRound("first");
-    const { summaries } = await unwrap(openStore(storage.dumpEntries()).store.listRounds());
+    const { summaries } = await unwrapResult(openStore(storage.dumpEntries()).store.listRounds());
     expect(summaries[0].gameCount).toBe(2);
   });
 
   test("succeeds if the index cannot be written", async () => {
     const { storage, store } = await openStoreWithStaleIndex();
     storage.failWrites();
-    expect((await unwrap(store.loadRound("first"))).games).toHaveLength(2);
+    expect((await unwrapResult(store.loadRound("first"))).games).toHaveLength(2);
   });
 
   test("succeeds if the index cannot be read", async () => {
     const { storage, store } = await openStoreWithStaleIndex();
     storage.failReads("rounds:index");
-    expect((await unwrap(store.loadRound("first"))).games).toHaveLength(2);
+    expect((await unwrapResult(store.loadRound("first"))).games).toHaveLength(2);
   });
 });

@@ -1,5 +1,11 @@
 import { buildPlayer } from "@test/builders";
-import { buildEntries, buildPlayedRound, openStore, readAfterRestart, unwrap } from "./helpers";
+import {
+  buildEntries,
+  buildPlayedRound,
+  openStore,
+  readAfterRestart,
+  unwrapResult,
+} from "./helpers";
 
 const first = buildPlayedRound("first", 2);
 const second = buildPlayedRound("second", 3);
@@ -14,7 +20,7 @@ const batch = { newPlayers: [buildPlayer("D")], rounds: [longerFirst, ...importe
  */
 async function injectAtEachWrite(faultName, entries, runOperation) {
   const reference = openStore(entries);
-  await unwrap(runOperation(reference.store));
+  await unwrapResult(runOperation(reference.store));
   const outcomes = [];
   for (const writeIndex of reference.storage.getWrittenKeys().keys()) {
     const { storage, store } = openStore(entries);
@@ -32,12 +38,12 @@ async function injectAtEachWrite(faultName, entries, runOperation) {
 }
 
 describe.each(["failAtWrite", "failWrites", "stopAtWrite"])("%s at each write", (faultName) => {
-  async function inject(runOperation) {
+  async function injectFault(runOperation) {
     return injectAtEachWrite(faultName, await buildEntries(first, second), runOperation);
   }
 
   test("of a save is not confirmed and keeps every confirmed game", async () => {
-    for (const { isConfirmed, roundsById } of await inject((store) =>
+    for (const { isConfirmed, roundsById } of await injectFault((store) =>
       store.saveRound(longerFirst),
     )) {
       expect(isConfirmed).toBe(false);
@@ -47,7 +53,9 @@ describe.each(["failAtWrite", "failWrites", "stopAtWrite"])("%s at each write", 
   });
 
   test("of a delete leaves the round whole or absent", async () => {
-    for (const { isConfirmed, roundsById } of await inject((store) => store.deleteRound("first"))) {
+    for (const { isConfirmed, roundsById } of await injectFault((store) =>
+      store.deleteRound("first"),
+    )) {
       expect(isConfirmed ? [{ second }] : [{ second }, { first, second }]).toContainEqual(
         roundsById,
       );
@@ -55,7 +63,9 @@ describe.each(["failAtWrite", "failWrites", "stopAtWrite"])("%s at each write", 
   });
 
   test("of an import adds no round", async () => {
-    for (const { isConfirmed, roundsById } of await inject((store) => store.importBatch(batch))) {
+    for (const { isConfirmed, roundsById } of await injectFault((store) =>
+      store.importBatch(batch),
+    )) {
       expect(isConfirmed).toBe(false);
       expect([
         { first, second },
@@ -65,7 +75,7 @@ describe.each(["failAtWrite", "failWrites", "stopAtWrite"])("%s at each write", 
   });
 
   test("of an import leaves no stored round without its players", async () => {
-    for (const { entries, players } of await inject((store) => store.importBatch(batch))) {
+    for (const { entries, players } of await injectFault((store) => store.importBatch(batch))) {
       if ("round:third" in entries) expect(players).toContainEqual(buildPlayer("D"));
     }
   });
@@ -102,7 +112,7 @@ test("an import with one failed write restores every stored entry", async () => 
 test("an import without a fault adds and replaces rounds and reports its progress", async () => {
   const { storage, store } = openStore(await buildEntries(first, second));
   const roundCounts = [];
-  await unwrap(store.importBatch(batch, (roundCount) => roundCounts.push(roundCount)));
+  await unwrapResult(store.importBatch(batch, (roundCount) => roundCounts.push(roundCount)));
   const [third, fourth] = imported;
   const { roundsById } = await readAfterRestart(storage);
   expect(roundsById).toEqual({ first: longerFirst, second, third, fourth });

@@ -2,7 +2,7 @@ import { buildNormalInput, buildPlayer, buildRound, recordGames } from "@test/bu
 import { createFakeStorage } from "@test/fakeStore";
 import { createStore } from "../createStore";
 
-export async function unwrap(result) {
+export async function unwrapResult(result) {
   return (await result)._unsafeUnwrap();
 }
 
@@ -20,8 +20,8 @@ export function buildPlayedRound(id, gameCount = 1, overrides = {}) {
 export async function buildEntries(...rounds) {
   const storage = createFakeStorage();
   const store = createStore(storage);
-  for (const name of ["A", "B", "C"]) await unwrap(store.savePlayer(buildPlayer(name)));
-  for (const round of rounds) await unwrap(store.saveRound(round));
+  for (const name of ["A", "B", "C"]) await unwrapResult(store.savePlayer(buildPlayer(name)));
+  for (const round of rounds) await unwrapResult(store.saveRound(round));
   return storage.dumpEntries();
 }
 
@@ -31,13 +31,14 @@ export function openStore(entries = {}) {
 }
 
 export async function listRoundIds(store) {
-  return (await unwrap(store.listRounds())).summaries.map(({ id }) => id);
+  return (await unwrapResult(store.listRounds())).summaries.map(({ id }) => id);
 }
 
 /** Opens a new store over the current entries. Throws if a listed round does not open. */
 export async function readAfterRestart(storage) {
   const { store } = openStore(storage.dumpEntries());
   const roundsById = {};
-  for (const id of await listRoundIds(store)) roundsById[id] = await unwrap(store.loadRound(id));
-  return { roundsById, players: await unwrap(store.getPlayers()) };
+  for (const id of await listRoundIds(store))
+    roundsById[id] = await unwrapResult(store.loadRound(id));
+  return { roundsById, players: await unwrapResult(store.getPlayers()) };
 }

@@ -4,8 +4,8 @@ import {
   buildPlayedRound,
   listRoundIds,
   openStore,
-  unwrap,
   unwrapError,
+  unwrapResult,
 } from "./helpers";
 
 const TRUNCATED = '{"schemaVersion":1,"da';
@@ -44,21 +44,21 @@ test("a save does not overwrite a round that failed to open", async () => {
   const { store } = await openStoreWith({ "round:first": TRUNCATED });
   await store.loadRound("first");
   await unwrapError(store.saveRound(buildPlayedRound("first")));
-  expect(await unwrap(store.readRawValue("round:first"))).toBe(TRUNCATED);
+  expect(await unwrapResult(store.readRawValue("round:first"))).toBe(TRUNCATED);
 });
 
 test("an unreadable round does not prevent deleting a player", async () => {
   const { store } = await openStoreWith({ "round:second": TRUNCATED });
   await store.savePlayer(buildPlayer("A", { name: "Anna" }));
-  await unwrap(store.deletePlayer("A"));
-  expect((await unwrap(store.loadRound("first"))).playerNames.A).toBe("Anna");
+  await unwrapResult(store.deletePlayer("A"));
+  expect((await unwrapResult(store.loadRound("first"))).playerNames.A).toBe("Anna");
 });
 
 test("importing over an unreadable round quarantines it and repairs the round", async () => {
   const { storage, store } = await openStoreWith({ "round:first": TRUNCATED });
   const round = buildPlayedRound("first");
   await store.importBatch({ newPlayers: [], rounds: [round] });
-  expect(await unwrap(store.loadRound("first"))).toEqual(round);
+  expect(await unwrapResult(store.loadRound("first"))).toEqual(round);
   expect(storage.dumpEntries()["corrupt:round:first"]).toBe(TRUNCATED);
 });
 
@@ -78,7 +78,7 @@ describe("a rejected read", () => {
   test("during a rebuild hides the round only until the read succeeds", async () => {
     const { storage, store } = await openStoreWith({ "rounds:index": TRUNCATED });
     storage.failReads("round:first");
-    expect((await unwrap(store.listRounds())).unreadableKeys).toEqual(["round:first"]);
+    expect((await unwrapResult(store.listRounds())).unreadableKeys).toEqual(["round:first"]);
     storage.clearFaults();
     expect(await listRoundIds(store)).toEqual(["first", "second"]);
   });
@@ -95,7 +95,7 @@ describe("rebuilding the index", () => {
   test("reports an unreadable round across saves and restarts, and lists the others", async () => {
     const { storage, store } = await openStoreWith({ "rounds:index": "", "round:first": "" });
     await store.saveRound(buildPlayedRound("second", 2));
-    expect(await unwrap(openStore(storage.dumpEntries()).store.listRounds())).toMatchObject({
+    expect(await unwrapResult(openStore(storage.dumpEntries()).store.listRounds())).toMatchObject({
       summaries: [{ id: "second" }],
       unreadableKeys: ["round:first"],
     });
@@ -108,13 +108,13 @@ describe("quarantine", () => {
     ["a round found by a rebuild", { "rounds:index": "" }],
   ])("moves %s aside and drops it from the index", async (_description, overrides) => {
     const { storage, store } = await openStoreWith({ "round:first": TRUNCATED, ...overrides });
-    await unwrap(store.quarantineValue("round:first"));
+    await unwrapResult(store.quarantineValue("round:first"));
     const entries = storage.dumpEntries();
     expect([entries["round:first"], entries["corrupt:round:first"]]).toEqual([
       undefined,
       TRUNCATED,
     ]);
-    expect(await unwrap(store.listRounds())).toMatchObject({
+    expect(await unwrapResult(store.listRounds())).toMatchObject({
       summaries: [{ id: "second" }],
       unreadableKeys: [],
     });
